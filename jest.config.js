@@ -1,0 +1,12 @@
+/** Platform-independent logic, in plain Node.js. */
+const logicProject = {
+  displayName: 'logic',
+  roots: ['src', 'viewer', 'protocol', 'ink', 'bench'].map((name) => `<rootDir>/${name}`),
+  testMatch: ['**/*.test.ts'],
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/adapters/phone/'],
+};
+
+module.exports = {
+  projects: [logicProject, '<rootDir>/test/*/jest.config.js'],
+  testTimeout: 30_000,
+};

@@ -1,0 +1,4 @@
+import { build } from 'vite';
+import { createProductionWebConfig } from './productionWebConfig.mjs';
+
+await build(createProductionWebConfig());
