@@ -1,0 +1,3 @@
+export const inkCommandSchemas = {};
+
+export const inkEventSchemas = [] as const;

@@ -1,0 +1,20 @@
+import type { Direction } from '../../protocol/viewer/views';
+import type { PedalSettings } from '../storage/schemas/pedalSettings';
+
+/** The keys that page-turning pedals send in their factory modes. */
+const STANDARD_KEY_DIRECTIONS = new Map<string, Direction>([
+  ['ArrowRight', 'forward'],
+  ['ArrowDown', 'forward'],
+  ['PageDown', 'forward'],
+  [' ', 'forward'],
+  ['Enter', 'forward'],
+  ['ArrowLeft', 'back'],
+  ['ArrowUp', 'back'],
+  ['PageUp', 'back'],
+]);
+
+export function getKeyDirection(key: string, settings: PedalSettings): Direction | null {
+  if (key === settings.forwardKey) return 'forward';
+  if (key === settings.backKey) return 'back';
+  return STANDARD_KEY_DIRECTIONS.get(key) ?? null;
+}
