@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { pageIndexSchema } from '../../../protocol/viewer/documents';
+import { fontSizePctSchema, pageFitSchema, pageThemeSchema } from '../../../protocol/viewer/views';
+import { recordSchema, type SettingsDefinition } from '../collectionDefinition';
+import type { SettingsValues } from '../settings';
+
+const fractionSchema = z.number().min(0).max(1);
+
+const playingStepSchema = z.object({
+  pageIndex: pageIndexSchema,
+  /** Where the music continues on this page, in fractions of its size. */
+  landingMark: z.object({ x: fractionSchema, y: fractionSchema }).nullable(),
+});
+export type PlayingStep = z.infer<typeof playingStepSchema>;
+
+const displaySettingsSchema = recordSchema.extend({
+  layout: z.enum(['single', 'halves', 'spread']),
+  spreadStep: z.literal([1, 2]),
+  fit: pageFitSchema,
+  cropMargins: z.boolean(),
+  /** `null` keeps a PDF as printed, and lets an EPUB follow the system's color scheme. */
+  theme: pageThemeSchema.nullable(),
+  fontSizePct: fontSizePctSchema,
+  /** The half-page splits that the user has moved, by page index. */
+  splitYByPage: z.record(z.string(), fractionSchema),
+  /** One playing order for each piece in the document. Their page ranges do not overlap. */
+  playingOrders: z.array(z.array(playingStepSchema).min(1)),
+});
+type DisplaySettingsRecord = z.infer<typeof displaySettingsSchema>;
+export type DisplaySettings = SettingsValues<DisplaySettingsRecord>;
+
+/** The ID is the document's. */
+export const DISPLAY_SETTINGS: SettingsDefinition<DisplaySettingsRecord> = {
+  name: 'displaySettings',
+  schema: displaySettingsSchema,
+  defaults: {
+    layout: 'single',
+    spreadStep: 2,
+    fit: 'page',
+    cropMargins: false,
+    theme: null,
+    fontSizePct: 100,
+    splitYByPage: {},
+    playingOrders: [],
+  },
+};
