@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from './AppText';
+import { Column, Row } from './Stack';
+import { SPACING, useColors, type ColorName } from './theme';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  titleVariant?: 'body' | 'itemTitle';
+  titleColor?: ColorName;
+  subtitle?: string;
+  leading?: ReactNode;
+  /** Decoration at the end of the pressable area, such as a chevron. */
+  accessory?: ReactNode;
+  /** Controls of their own, outside the pressable area. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  titleVariant,
+  titleColor,
+  subtitle,
+  leading,
+  accessory,
+  trailing,
+  onPress,
+}: ListRowProps) {
+  const colors = useColors();
+  const content = (
+    <>
+      {leading}
+      <Column fill>
+        <AppText variant={titleVariant} color={titleColor} numberOfLines={2}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="caption" color="textMuted">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </Column>
+      {accessory}
+    </>
+  );
+  return (
+    <Row gap="xs" style={[styles.row, { borderColor: colors.divider }]}>
+      {onPress ? (
+        <Touchable onPress={onPress} style={styles.content}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {trailing}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { borderTopWidth: StyleSheet.hairlineWidth },
+  content: {
+    flex: 1,
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+});

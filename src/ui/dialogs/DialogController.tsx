@@ -1,0 +1,97 @@
+import type { ReactNode } from 'react';
+import { describeError } from '../../core/errors';
+import { createStore } from '../../core/store';
+import { createRequiredContext } from '../createRequiredContext';
+import { ConfirmationDialog, type ConfirmationOptions } from './ConfirmationDialog';
+import { MenuDialog, type MenuItem, type MenuOptions } from './MenuDialog';
+import { TextPromptDialog, type TextPromptOptions } from './TextPromptDialog';
+
+interface DialogOptions<Result> {
+  /** The dialog's accessible name. */
+  label: string;
+  /** Set for a form, so that a stray tap on the backdrop does not discard the input. */
+  hasInput?: boolean;
+  /** Returns a component that renders a `Sheet`. It is called once. */
+  render: (close: (result?: Result) => void) => ReactNode;
+}
+
+export interface OpenDialog {
+  id: number;
+  label: string;
+  hasInput: boolean;
+  content: ReactNode;
+  close: () => void;
+}
+
+export interface Toast {
+  message: string;
+  /** An error stays until it is dismissed. */
+  isError?: boolean;
+  action?: { label: string; onPress: () => void };
+}
+
+/** Opens dialogs and toasts. All dialogs share one Modal, since iOS cannot present two siblings. */
+export class DialogController {
+  readonly openDialogs = createStore<readonly OpenDialog[]>([]);
+  readonly toast = createStore<Toast | null>(null);
+  private pendingResolutions: (() => void)[] = [];
+  private nextDialogId = 1;
+
+  /** Resolves after the dialog has left the screen; to `undefined` if it was dismissed. */
+  showDialog<Result>({
+    label,
+    hasInput = false,
+    render,
+  }: DialogOptions<Result>): Promise<Result | undefined> {
+    const id = this.nextDialogId++;
+    return new Promise((resolve) => {
+      const close = (result?: Result) => {
+        this.pendingResolutions.push(() => resolve(result));
+        this.openDialogs.setState(this.openDialogs.getState().filter((dialog) => dialog.id !== id));
+      };
+      const dialog = { id, label, hasInput, content: render(close), close: () => close() };
+      this.openDialogs.setState([...this.openDialogs.getState(), dialog]);
+    });
+  }
+
+  /** Called by the `DialogHost` when closed dialogs have left the screen. */
+  resolveClosedDialogs(): void {
+    for (const resolve of this.pendingResolutions.splice(0)) resolve();
+  }
+
+  async askForConfirmation(options: ConfirmationOptions): Promise<boolean> {
+    const isConfirmed = await this.showDialog<boolean>({
+      label: options.title,
+      render: (close) => <ConfirmationDialog {...options} onAnswer={close} />,
+    });
+    return isConfirmed === true;
+  }
+
+  askForText<Value>(options: TextPromptOptions<Value>): Promise<Value | undefined> {
+    return this.showDialog<Value>({
+      label: options.title,
+      hasInput: true,
+      render: (close) => <TextPromptDialog {...options} onClose={close} />,
+    });
+  }
+
+  showMenu(options: MenuOptions): void {
+    void this.showDialog<MenuItem>({
+      label: options.title,
+      render: (close) => <MenuDialog {...options} onClose={close} />,
+    }).then((item) => item?.onSelect());
+  }
+
+  showToast(toast: Toast): void {
+    this.toast.setState(toast);
+  }
+
+  /** If `task` rejects, shows `summary` ("The bookmark was not saved.") followed by the cause. */
+  reportFailure(summary: string, task: Promise<unknown>): void {
+    task.catch((error: unknown) => {
+      this.showToast({ message: `${summary} ${describeError(error)}`, isError: true });
+    });
+  }
+}
+
+export const [DialogContext, useDialogs] = createRequiredContext<DialogController>('DialogContext');

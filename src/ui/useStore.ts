@@ -1,0 +1,6 @@
+import { useSyncExternalStore } from 'react';
+import type { ReadableStore } from '../core/store';
+
+export function useStore<State>(store: ReadableStore<State>): State {
+  return useSyncExternalStore(store.subscribe, store.getState);
+}
