@@ -1,0 +1,37 @@
+import type { Services } from '../../runtime/Services';
+import { createKeyValueStores } from '../common/createKeyValueStores';
+import { createCloudServices } from './cloud/createCloudServices';
+import {
+  createAppVisibility,
+  createConnectivity,
+  createHaptics,
+  createInstanceLock,
+  createWakeLock,
+} from './device';
+import { createFaceTracker } from './face/createFaceTracker';
+import { createFilePicker, createFileSharer, createIncomingFiles } from './fileExchange';
+import { IframeViewerHost } from './IframeViewerHost';
+import { OpfsFileStore } from './OpfsFileStore';
+import { createWebServices } from './web/createWebServices';
+import { WindowKeyCapture } from './WindowKeyCapture';
+
+export function createBrowserServices(): Services {
+  const fileStore = new OpfsFileStore();
+  return {
+    ...createKeyValueStores(),
+    ...createCloudServices(fileStore),
+    ...createWebServices(),
+    fileStore,
+    filePicker: createFilePicker(),
+    incomingFiles: createIncomingFiles(),
+    fileSharer: createFileSharer(),
+    faceTracker: createFaceTracker(),
+    haptics: createHaptics(),
+    wakeLock: createWakeLock(),
+    appVisibility: createAppVisibility(),
+    connectivity: createConnectivity(),
+    instanceLock: createInstanceLock(),
+    ViewerHost: IframeViewerHost,
+    KeyCapture: WindowKeyCapture,
+  };
+}

@@ -1,0 +1,5 @@
+import type { FaceTracker } from '../../../ports/FaceTracker';
+
+export function createFaceTracker(): FaceTracker {
+  return {};
+}

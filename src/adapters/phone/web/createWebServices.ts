@@ -1,0 +1,5 @@
+import type { WebServices } from '../../../ports/WebPageHost';
+
+export function createWebServices(): WebServices {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function CameraIndicator() {
+  return null;
+}

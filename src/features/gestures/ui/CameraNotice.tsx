@@ -1,0 +1,3 @@
+export function CameraNotice() {
+  return null;
+}

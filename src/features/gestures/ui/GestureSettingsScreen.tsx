@@ -1,0 +1,5 @@
+import type { PropsWithChildren } from 'react';
+
+export function GestureSettingsScreen({ children }: PropsWithChildren) {
+  return children;
+}

@@ -1,0 +1,3 @@
+export function GestureSwitch() {
+  return null;
+}

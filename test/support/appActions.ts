@@ -1,0 +1,62 @@
+import { expect, type FrameLocator, type Locator, type Page } from '@playwright/test';
+import { TEST_APP_PATH } from './addresses';
+
+export interface UploadFile {
+  name: string;
+  mimeType: string;
+  buffer: Buffer;
+}
+
+export async function openApp(page: Page, appPath = TEST_APP_PATH): Promise<void> {
+  await page.goto(appPath);
+  await expect(page.getByRole('heading', { name: 'Library' })).toBeVisible();
+}
+
+export function getButton(scope: Page | Locator, name: string): Locator {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+export async function selectTab(page: Page, name: string): Promise<void> {
+  await page.getByRole('tab', { name }).click();
+}
+
+/** Picks files through Import. `files` are paths or in-memory files. */
+export async function importFiles(page: Page, files: string[] | UploadFile[]): Promise<void> {
+  await getButton(page, 'Import').click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Device files').click();
+  await (await fileChooser).setFiles(files);
+}
+
+/** Finds the first button whose name starts with `title`. */
+export function getDocumentButton(page: Page, title: string): Locator {
+  const escapedTitle = title.replace(/[.*+?^${}()|[\]\\/]/g, '\\$&');
+  return page.getByRole('button', { name: new RegExp(`^${escapedTitle}`) }).first();
+}
+
+export async function openDocument(page: Page, title: string): Promise<void> {
+  await getDocumentButton(page, title).click();
+  await expect(page.getByText(/^Page \d+ of \d+$/)).toBeAttached();
+}
+
+export async function expectPage(page: Page, pageNumber: number, pageCount: number): Promise<void> {
+  await expect(
+    page.getByText(`Page ${pageNumber} of ${pageCount}`, { exact: true }),
+  ).toBeAttached();
+}
+
+export function getViewerFrame(page: Page): FrameLocator {
+  return page.frameLocator('iframe[title="Document"]');
+}
+
+/** Brings back the Reader's bars if a turn has hidden them. */
+export async function showReaderBars(page: Page): Promise<void> {
+  const closeButton = getButton(page, 'Close reader');
+  if (!(await closeButton.isVisible())) await page.keyboard.press('Escape');
+  await expect(closeButton).toBeVisible();
+}
+
+export async function closeReader(page: Page): Promise<void> {
+  await showReaderBars(page);
+  await getButton(page, 'Close reader').click();
+}
