@@ -16,6 +16,16 @@ export const documentTitleSchema = z
   .min(1, 'Enter a title.')
   .max(MAX_TITLE_LENGTH, `A title can have at most ${MAX_TITLE_LENGTH} characters.`);
 
+/** Makes a valid title of text from a file. Returns an empty string if nothing is left of it. */
+export function normalizeTitle(text: string): string {
+  return text
+    .normalize('NFC')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim()
+    .slice(0, MAX_TITLE_LENGTH)
+    .replace(/[\s\uD800-\uDBFF]+$/, '');
+}
+
 const documentSchema = recordSchema.extend({
   title: documentTitleSchema,
   type: z.enum(['pdf', 'epub', 'web']),
