@@ -1,5 +1,11 @@
 import type { FaceTracker } from '../../../ports/FaceTracker';
 
 export function createFaceTracker(): FaceTracker {
-  return {};
+  return {
+    openSystemSettings: null,
+    startCapture({ onFailure }) {
+      onFailure('missing');
+      return { stop: () => undefined };
+    },
+  };
 }
