@@ -1,4 +1,13 @@
 import { createBrowserServices } from '../../../src/adapters/browser/createBrowserServices';
 import { mountApp } from '../../../web/mountApp';
+import { ScriptedFaceTracker } from '../../faces/ScriptedFaceTracker';
+import type { StandIns } from './standIns';
 
-mountApp(createBrowserServices());
+const standIns: StandIns = { faceTracker: new ScriptedFaceTracker(), hapticTickCount: 0 };
+window.standIns = standIns;
+
+mountApp({
+  ...createBrowserServices(),
+  faceTracker: standIns.faceTracker,
+  haptics: { playTick: () => standIns.hapticTickCount++ },
+});
