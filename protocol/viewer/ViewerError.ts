@@ -1,6 +1,4 @@
-import { z } from 'zod';
-
-export const viewerErrorCodeSchema = z.enum([
+export const VIEWER_ERROR_CODES = [
   /** The PDF needs a password, and none or a wrong one was given. */
   'passwordRequired',
   'drmProtected',
@@ -13,8 +11,8 @@ export const viewerErrorCodeSchema = z.enum([
   /** The system killed the viewer page before it answered. */
   'terminated',
   'internal',
-]);
-export type ViewerErrorCode = z.infer<typeof viewerErrorCodeSchema>;
+] as const;
+export type ViewerErrorCode = (typeof VIEWER_ERROR_CODES)[number];
 
 /** A failed viewer command. The code survives the bridge; the message is for developers. */
 export class ViewerError extends Error {
@@ -31,8 +29,10 @@ export function hasViewerErrorCode(error: unknown, code: ViewerErrorCode): boole
   return error instanceof ViewerError && error.code === code;
 }
 
-export const serializedErrorSchema = z.object({ code: viewerErrorCodeSchema, message: z.string() });
-export type SerializedError = z.infer<typeof serializedErrorSchema>;
+export interface SerializedError {
+  code: ViewerErrorCode;
+  message: string;
+}
 
 export function serializeError(error: unknown): SerializedError {
   return {

@@ -5,6 +5,7 @@ import {
   outlineEntrySchema,
   pageImageRequestSchema,
   pageImageSchema,
+  pageIndexSchema,
 } from './documents';
 import { inkCommandSchemas } from './inkMessages';
 import { turnStepSchema, viewEntrySchema, viewOffsetSchema, viewSchema } from './views';
@@ -45,6 +46,14 @@ export const commandSchemas = {
   filterVisibleAnchors: {
     params: z.object({ anchors: z.array(z.string()) }),
     result: z.array(z.string()),
+  },
+  /** Briefly marks a point, given in fractions of the page's size, if the page is on the screen. */
+  flashLandingMark: {
+    params: z.object({
+      pageIndex: pageIndexSchema,
+      point: z.object({ x: z.number(), y: z.number() }),
+    }),
+    result: z.null(),
   },
   /** While locked, the viewer reports turns but ignores zooming, links and other controls. */
   setLocked: { params: z.object({ isLocked: z.boolean() }), result: z.null() },

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { commandSchemas, type CommandName } from './commands';
 import { pageIndexSchema } from './documents';
 import { inkEventSchemas } from './inkMessages';
-import { serializedErrorSchema } from './ViewerError';
+import { VIEWER_ERROR_CODES } from './ViewerError';
 import { directionSchema, viewOffsetSchema } from './views';
 
 export const viewerRequestSchema = z.object({
@@ -31,6 +31,8 @@ const viewerEventSchema = z.discriminatedUnion('type', [
   ...inkEventSchemas,
 ]);
 export type ViewerEvent = z.infer<typeof viewerEventSchema>;
+
+const serializedErrorSchema = z.object({ code: z.enum(VIEWER_ERROR_CODES), message: z.string() });
 
 export const viewerMessageSchema = z.discriminatedUnion('type', [
   /** The handshake: the page has loaded and accepts requests. */

@@ -1,1 +1,48 @@
-export async function buildAssets(): Promise<void> {}
+import { createHash } from 'node:crypto';
+import { cp, mkdir, readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { FALLBACK_FONT_FILES } from '../../viewer/pdf/fallbackFontFiles';
+import { bundleClassicScript } from '../bundleClassicScript';
+
+/**
+ * Allows exactly one script, by hash. On a file:// page `'self'` would match every local file, so a
+ * book could load an imported document as a script. Chapter frames inherit this policy.
+ */
+function createContentSecurityPolicy(script: string): string {
+  const scriptHash = createHash('sha256').update(script).digest('base64');
+  return [
+    "default-src 'none'",
+    `script-src 'sha256-${scriptHash}' 'wasm-unsafe-eval'`,
+    'worker-src blob:',
+    'frame-src blob:',
+    "connect-src 'self' file: blob:",
+    "style-src 'unsafe-inline' blob:",
+    'img-src blob: data:',
+    'font-src blob: data:',
+    'media-src blob:',
+    "base-uri 'none'",
+    "form-action 'none'",
+  ].join('; ');
+}
+
+async function buildPage(): Promise<string> {
+  const script = await bundleClassicScript('viewer/main.ts');
+  const styles = await readFile('viewer/viewer.css', 'utf8');
+  return (await readFile('viewer/index.html', 'utf8'))
+    .replace('{{contentSecurityPolicy}}', createContentSecurityPolicy(script))
+    .replace('{{content}}', () => `<style>${styles}</style><script>${script}</script>`);
+}
+
+export async function buildAssets(outputDirectory: string): Promise<void> {
+  const resolveOutput = (name: string) => path.join(outputDirectory, 'viewer', name);
+  await mkdir(resolveOutput('fonts'), { recursive: true });
+  await writeFile(resolveOutput('index.html'), await buildPage());
+  await writeFile(
+    resolveOutput('pdf.worker.js'),
+    await bundleClassicScript('viewer/pdf/worker/main.ts'),
+  );
+  await cp('node_modules/@embedpdf/pdfium/dist/pdfium.wasm', resolveOutput('pdfium.wasm'));
+  for (const { packageName, fileName } of FALLBACK_FONT_FILES) {
+    await cp(`node_modules/${packageName}/fonts/${fileName}`, resolveOutput(`fonts/${fileName}`));
+  }
+}

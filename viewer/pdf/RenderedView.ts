@@ -1,0 +1,111 @@
+import { flashElement } from '../continuationMarker';
+import { createRect, intersectRects, normalizeRect, type Point, type Rect } from '../geometry';
+import { releaseCanvas } from './canvas';
+import type { ViewContent } from './measureView';
+import { limitRegionPixels } from './pageRegion';
+import type { Tile, ViewLayout } from './viewLayout';
+
+/** WebKit refuses a canvas over 16.7 megapixels, and several views are in memory at once. */
+const MAX_TILE_PIXEL_COUNT = 12_000_000;
+
+function getTileRect({ origin, region }: Tile): Rect {
+  return { ...region.clip, ...origin };
+}
+
+/** A view's pages and ink as canvases in one element, which is ready to display in one frame. */
+export class RenderedView {
+  readonly element = document.createElement('div');
+  private detailCanvases: HTMLCanvasElement[] = [];
+  private detailController = new AbortController();
+
+  constructor(
+    private readonly content: ViewContent,
+    readonly layout: ViewLayout,
+  ) {
+    this.element.className = 'pdf-view';
+  }
+
+  async renderTiles(signal: AbortSignal): Promise<void> {
+    for (const tile of this.layout.tiles) {
+      const [pageCanvas] = await this.addTile(tile, signal);
+      pageCanvas.setAttribute('role', 'img');
+      pageCanvas.setAttribute('aria-label', `Page ${tile.region.pageIndex + 1}`);
+    }
+  }
+
+  /**
+   * Covers the visible part of each tile that exceeds the pixel limit with a full-resolution one.
+   * `visibleRect` is in fractions of the view. Rejects if a later call supersedes this one.
+   */
+  async sharpenRect(visibleRect: Rect): Promise<void> {
+    this.detailController.abort();
+    this.detailController = new AbortController();
+    const { signal } = this.detailController;
+    const staleCount = this.detailCanvases.length;
+    for (const tile of this.getDetailTiles(visibleRect)) {
+      this.detailCanvases.push(...(await this.addTile(tile, signal)));
+    }
+    this.detailCanvases.splice(0, staleCount).forEach(releaseCanvas);
+  }
+
+  /** `point` is in fractions of the page. */
+  flashLandingMark(pageIndex: number, point: Point): void {
+    const tile = this.layout.tiles.find(({ region }) => region.pageIndex === pageIndex);
+    if (!tile) return;
+    const { pageSize, clip } = tile.region;
+    const x = tile.origin.x + point.x * pageSize.width - clip.x;
+    const y = tile.origin.y + point.y * pageSize.height - clip.y;
+    if (!intersectRects({ x, y, width: 1, height: 1 }, getTileRect(tile))) return;
+    const mark = this.element.appendChild(document.createElement('div'));
+    mark.className = 'landing-mark';
+    mark.style.left = `${(100 * x) / this.layout.size.width}%`;
+    mark.style.top = `${(100 * y) / this.layout.size.height}%`;
+    flashElement(mark);
+  }
+
+  dispose(): void {
+    this.detailController.abort();
+    this.element.querySelectorAll('canvas').forEach(releaseCanvas);
+  }
+
+  private getDetailTiles({ x, y, width, height }: Rect): Tile[] {
+    const { size, tiles } = this.layout;
+    const visiblePixels = createRect(
+      Math.floor(x * size.width),
+      Math.floor(y * size.height),
+      Math.ceil((x + width) * size.width),
+      Math.ceil((y + height) * size.height),
+    );
+    return tiles.flatMap((tile) => {
+      const { origin, region } = tile;
+      const part = intersectRects(getTileRect(tile), visiblePixels);
+      if (!part || region.clip.width * region.clip.height <= MAX_TILE_PIXEL_COUNT) return [];
+      const clip = {
+        ...part,
+        x: region.clip.x + part.x - origin.x,
+        y: region.clip.y + part.y - origin.y,
+      };
+      return [{ origin: { x: part.x, y: part.y }, region: { ...region, clip } }];
+    });
+  }
+
+  private async addTile(tile: Tile, signal: AbortSignal) {
+    const { view, file, ink } = this.content;
+    const region = limitRegionPixels(tile.region, MAX_TILE_PIXEL_COUNT);
+    const pageCanvas = await file.renderRegion(region, view.theme, signal);
+    const inkCanvas = ink.renderPageInk(view.documentId, region, view.theme);
+    const canvases = inkCanvas ? ([pageCanvas, inkCanvas] as const) : ([pageCanvas] as const);
+    // Percentages let the canvases follow the element's size during a pinch.
+    const { x, y, width, height } = normalizeRect(getTileRect(tile), this.layout.size);
+    for (const canvas of canvases) {
+      Object.assign(canvas.style, {
+        left: `${100 * x}%`,
+        top: `${100 * y}%`,
+        width: `${100 * width}%`,
+        height: `${100 * height}%`,
+      });
+      this.element.append(canvas);
+    }
+    return canvases;
+  }
+}
