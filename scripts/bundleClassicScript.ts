@@ -8,7 +8,7 @@ export async function bundleClassicScript(entryPoint: string): Promise<string> {
     minify: true,
     write: false,
     format: 'iife',
-    target: ['safari16', 'chrome100'],
+    target: ['safari16.4', 'chrome111'],
     define: { 'import.meta.url': 'self.location.href' },
   });
   return outputFiles.map((file) => file.text).join('');

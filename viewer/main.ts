@@ -35,6 +35,8 @@ const engines = { pdf: new PdfEngine(pdfContext), epub: createEpubEngine(epubCon
 const documents = new OpenDocuments(engines);
 
 observeKeys(document, emitEvent);
+// The engines zoom their own content. WebKit must not also zoom the whole page.
+document.addEventListener('gesturestart', (event) => event.preventDefault());
 
 connectToApp({
   ...createViewCommands(engines, { pdf: pdfContext.container, epub: epubContext.container }),

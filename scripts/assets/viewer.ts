@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { cp, mkdir, readFile, writeFile } from 'node:fs/promises';
+import { cp, mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { FALLBACK_FONT_FILES } from '../../viewer/pdf/fallbackFontFiles';
 import { bundleClassicScript } from '../bundleClassicScript';
@@ -33,6 +33,15 @@ async function buildPage(): Promise<string> {
     .replace('{{content}}', () => `<style>${styles}</style><script>${script}</script>`);
 }
 
+/** Phones copy the viewer beside the documents whenever this hash changes. */
+async function hashDirectory(directory: string): Promise<string> {
+  const hash = createHash('sha256');
+  for (const entry of await readdir(directory, { recursive: true, withFileTypes: true })) {
+    if (entry.isFile()) hash.update(await readFile(path.join(entry.parentPath, entry.name)));
+  }
+  return hash.digest('hex');
+}
+
 export async function buildAssets(outputDirectory: string): Promise<void> {
   const resolveOutput = (name: string) => path.join(outputDirectory, 'viewer', name);
   await mkdir(resolveOutput('fonts'), { recursive: true });
@@ -45,4 +54,5 @@ export async function buildAssets(outputDirectory: string): Promise<void> {
   for (const { packageName, fileName } of FALLBACK_FONT_FILES) {
     await cp(`node_modules/${packageName}/fonts/${fileName}`, resolveOutput(`fonts/${fileName}`));
   }
+  await writeFile(resolveOutput('version.txt'), await hashDirectory(resolveOutput('')));
 }

@@ -5,6 +5,7 @@ import type { Services } from '../runtime/Services';
 import type { CollectionDefinition, StoredRecord } from '../storage/collectionDefinition';
 import { Database } from '../storage/Database';
 import { BOOKMARKS } from '../storage/schemas/bookmark';
+import { DISPLAY_SETTINGS } from '../storage/schemas/displaySettings';
 import { DOCUMENTS } from '../storage/schemas/document';
 import { GESTURE_SETTINGS } from '../storage/schemas/gestureSettings';
 import { PEDAL_SETTINGS } from '../storage/schemas/pedalSettings';
@@ -13,13 +14,14 @@ import { SET_LIST_ITEMS, SET_LIST_PROGRESS, SET_LISTS } from '../storage/schemas
 export type StartupState =
   { status: 'loading' | 'openElsewhere' | 'failed' } | { status: 'ready'; runtime: Runtime };
 
-/** Ink, tunes and display settings are loaded on demand, to keep the start of a large library fast. */
+/** Ink and tunes are loaded on demand, to keep the start of a large library fast. */
 const STARTUP_COLLECTIONS: CollectionDefinition<StoredRecord>[] = [
   DOCUMENTS,
   BOOKMARKS,
   SET_LISTS,
   SET_LIST_ITEMS,
   SET_LIST_PROGRESS,
+  DISPLAY_SETTINGS,
   GESTURE_SETTINGS,
   PEDAL_SETTINGS,
 ];

@@ -10,7 +10,7 @@ import {
   type ViewerEvent,
   type ViewerRequest,
 } from '../../protocol/viewer/messages';
-import { ViewerError } from '../../protocol/viewer/ViewerError';
+import { hasViewerErrorCode, ViewerError } from '../../protocol/viewer/ViewerError';
 import type { ViewerHostCallbacks, ViewerTransport } from '../ports/ViewerHost';
 import { createEmitter } from './emitter';
 import { createStore } from './store';
@@ -49,6 +49,14 @@ export class ViewerClient {
       this.flushRequests();
     });
     return commandSchemas[name].result.parse(result) as CommandResult<Name>;
+  }
+
+  /** Sends a command whose outcome does not matter to the caller. */
+  postCommand<Name extends CommandName>(name: Name, params: CommandParams<Name>): void {
+    this.sendCommand(name, params).catch((error: unknown) => {
+      if (!hasViewerErrorCode(error, 'terminated'))
+        console.warn(`Viewer command "${name}" failed`, error);
+    });
   }
 
   focusViewer(): void {

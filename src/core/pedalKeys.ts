@@ -18,3 +18,14 @@ export function getKeyDirection(key: string, settings: PedalSettings): Direction
   if (key === settings.backKey) return 'back';
   return STANDARD_KEY_DIRECTIONS.get(key) ?? null;
 }
+
+/** Assigns `key` to one direction, and takes it away from the other. */
+export function assignPedalKey(
+  { forwardKey, backKey }: PedalSettings,
+  direction: Direction,
+  key: string,
+): PedalSettings {
+  return direction === 'forward'
+    ? { forwardKey: key, backKey: backKey === key ? null : backKey }
+    : { forwardKey: forwardKey === key ? null : forwardKey, backKey: key };
+}

@@ -7,6 +7,8 @@ export interface ExternalFile {
   /** `null` if the file's provider does not report a size. */
   sizeBytes: number | null;
   handle: FileHandle;
+  /** Deletes the copy that the system made for the app, if there is one. Never rejects. */
+  release?: () => Promise<void>;
 }
 
 export interface FilePicker {

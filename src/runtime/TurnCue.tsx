@@ -4,16 +4,13 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Direction } from '../../protocol/viewer/views';
 import type { Emitter } from '../core/emitter';
+import type { TurnOutcome } from '../core/TurnOutcome';
 import { Icon } from '../ui/Icon';
 import { RADIUS, useColors } from '../ui/theme';
 import { useRuntime } from './RuntimeContext';
 
-export interface TurnOutcome {
-  direction: Direction;
-  didMove: boolean;
-}
+export type { TurnOutcome };
 
 const CUE_DURATION_MS = 600;
 

@@ -16,8 +16,8 @@ interface SegmentedControlProps<Value> {
   label: string;
   isLabelHidden?: boolean;
   options: readonly SegmentOption<Value>[];
-  value: Value;
-  onChange: (value: Value) => void;
+  value: NoInfer<Value>;
+  onChange: (value: NoInfer<Value>) => void;
 }
 
 /** A choice of one of a few options. */

@@ -57,6 +57,14 @@ export async function showReaderBars(page: Page): Promise<void> {
 }
 
 export async function closeReader(page: Page): Promise<void> {
-  await showReaderBars(page);
-  await getButton(page, 'Close reader').click();
+  await pressReaderButton(page, 'Close reader');
+}
+
+/** Presses a button in the Reader's bars. It retries, because the bars also hide on a timer. */
+export async function pressReaderButton(page: Page, name: string): Promise<void> {
+  await expect(async () => {
+    await showReaderBars(page);
+    await getButton(page, name).focus({ timeout: 1000 });
+  }).toPass();
+  await getButton(page, name).click();
 }

@@ -21,6 +21,8 @@ const displaySettingsSchema = recordSchema.extend({
   /** `null` keeps a PDF as printed, and lets an EPUB follow the system's color scheme. */
   theme: pageThemeSchema.nullable(),
   fontSizePct: fontSizePctSchema,
+  /** Shows a webpage as an article or a recipe, without its clutter. */
+  isReadingView: z.boolean(),
   /** The half-page splits that the user has moved, by page index. */
   splitYByPage: z.record(z.string(), fractionSchema),
   /** One playing order for each piece in the document. Their page ranges do not overlap. */
@@ -40,6 +42,7 @@ export const DISPLAY_SETTINGS: SettingsDefinition<DisplaySettingsRecord> = {
     cropMargins: false,
     theme: null,
     fontSizePct: 100,
+    isReadingView: false,
     splitYByPage: {},
     playingOrders: [],
   },

@@ -1,7 +1,46 @@
-import type { ReactNode } from 'react';
-import type { ReaderParams } from '../../../runtime/routes';
+import FileX from 'lucide-react-native/icons/file-x';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppNavigation, type ReaderParams } from '../../../runtime/routes';
+import { useRuntime } from '../../../runtime/RuntimeContext';
+import { useWakeLock } from '../../../runtime/useWakeLock';
+import { Button } from '../../../ui/Button';
+import { EmptyState } from '../../../ui/EmptyState';
+import type { ReadingPlan } from '../readingItem';
+import { ReaderOverlay } from './ReaderOverlay';
+import { useReadingEnvironment } from './useReadingEnvironment';
+import { planReading, useReadingSession } from './useReadingSession';
 
-export const ReaderScreen: (props: {
-  params: ReaderParams;
-  isFocused: boolean;
-}) => ReactNode = () => null;
+function PlanReader({ plan, isFocused }: { plan: ReadingPlan; isFocused: boolean }) {
+  const [isRecordingOrder, setIsRecordingOrder] = useState(false);
+  const session = useReadingSession(plan, useReadingEnvironment(isRecordingOrder));
+  useWakeLock(true);
+  if (!session) return null;
+  return (
+    <ReaderOverlay
+      session={session}
+      isFocused={isFocused}
+      isRecordingOrder={isRecordingOrder}
+      onRecordingChange={setIsRecordingOrder}
+    />
+  );
+}
+
+/** Everything that the Reader draws on top of the viewer. */
+export function ReaderScreen({ params, isFocused }: { params: ReaderParams; isFocused: boolean }) {
+  const { database } = useRuntime();
+  const navigation = useAppNavigation();
+  const plan = useMemo(() => planReading(database, params), [database, params]);
+  if (plan) return <PlanReader plan={plan} isFocused={isFocused} />;
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <EmptyState
+        icon={FileX}
+        title="There is nothing to show"
+        description="It may have been deleted."
+      >
+        <Button label="Back" variant="primary" onPress={() => navigation.goBack()} />
+      </EmptyState>
+    </View>
+  );
+}

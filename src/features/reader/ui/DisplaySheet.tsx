@@ -1,0 +1,178 @@
+import AArrowDown from 'lucide-react-native/icons/a-arrow-down';
+import AArrowUp from 'lucide-react-native/icons/a-arrow-up';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import RectangleVertical from 'lucide-react-native/icons/rectangle-vertical';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Rows2 from 'lucide-react-native/icons/rows-2';
+import { fontSizePctSchema } from '../../../../protocol/viewer/views';
+import { useRuntime } from '../../../runtime/RuntimeContext';
+import { GESTURE_SETTINGS } from '../../../storage/schemas/gestureSettings';
+import { updateSettings } from '../../../storage/settings';
+import { AppText } from '../../../ui/AppText';
+import { useDialogs } from '../../../ui/dialogs/DialogController';
+import { Sheet } from '../../../ui/dialogs/Sheet';
+import { Icon } from '../../../ui/Icon';
+import { IconButton } from '../../../ui/IconButton';
+import { ListRow } from '../../../ui/ListRow';
+import { SegmentedControl } from '../../../ui/SegmentedControl';
+import { Column, Row } from '../../../ui/Stack';
+import { SwitchRow } from '../../../ui/SwitchRow';
+import { findOrderAtPage, formatOrder } from '../playingOrder';
+import type { ReadingItem } from '../readingItem';
+import { getPageTheme } from '../viewSteps';
+import { useDisplaySettings } from './useDisplaySettings';
+import { useReadingEnvironment } from './useReadingEnvironment';
+
+const LAYOUT_OPTIONS = [
+  { value: 'single', label: 'One page', icon: RectangleVertical },
+  { value: 'halves', label: 'Half turns', icon: Rows2 },
+  { value: 'spread', label: 'Two pages', icon: BookOpen },
+] as const;
+const SPREAD_STEP_OPTIONS = [
+  { value: 1, label: 'Turn by one' },
+  { value: 2, label: 'Turn by two' },
+] as const;
+const FIT_OPTIONS = [
+  { value: 'page', label: 'Fit page' },
+  { value: 'width', label: 'Fit width' },
+] as const;
+const MODE_OPTIONS = [
+  { value: 'page', label: 'Turns the page' },
+  { value: 'scroll', label: 'Scrolls a step' },
+] as const;
+const THEME_OPTIONS = [
+  { value: 'light', label: 'Light' },
+  { value: 'sepia', label: 'Sepia' },
+  { value: 'dark', label: 'Night' },
+] as const;
+const FONT_SIZE_STEP_PCT = 10;
+
+function PdfLayoutControls({ documentId }: { documentId: string }) {
+  const [settings, changeSettings] = useDisplaySettings(documentId);
+  const { isLandscape } = useReadingEnvironment();
+  return (
+    <>
+      <Column gap="sm">
+        <SegmentedControl
+          label="Layout"
+          options={LAYOUT_OPTIONS}
+          value={settings.layout}
+          onChange={(layout) => changeSettings({ layout })}
+        />
+        {settings.layout === 'spread' && (
+          <SegmentedControl
+            label="Pages per turn"
+            isLabelHidden
+            options={SPREAD_STEP_OPTIONS}
+            value={settings.spreadStep}
+            onChange={(spreadStep) => changeSettings({ spreadStep })}
+          />
+        )}
+        {settings.layout === 'halves' ? (
+          <AppText variant="caption" color="textMuted">
+            The top of the next page appears while you finish this one. Drag the handle on the line
+            to move the split.
+          </AppText>
+        ) : (
+          <SegmentedControl
+            label="Fit"
+            isLabelHidden
+            options={FIT_OPTIONS}
+            value={settings.fit}
+            onChange={(fit) => changeSettings({ fit })}
+          />
+        )}
+        {settings.layout === 'spread' && !isLandscape && (
+          <AppText variant="caption" color="textMuted">
+            Two pages appear when the screen is wider than it is tall.
+          </AppText>
+        )}
+      </Column>
+      <SwitchRow
+        label="Crop margins"
+        description="Makes the music as large as it can be"
+        isOn={settings.cropMargins}
+        onChange={(cropMargins) => changeSettings({ cropMargins })}
+      />
+    </>
+  );
+}
+
+function FontSizeControl({ documentId }: { documentId: string }) {
+  const [settings, changeSettings] = useDisplaySettings(documentId);
+  const getStepProps = (fontSizePct: number) => ({
+    disabled: !fontSizePctSchema.safeParse(fontSizePct).success,
+    onPress: () => changeSettings({ fontSizePct }),
+  });
+  return (
+    <Row gap="md">
+      <Column fill>
+        <AppText variant="captionStrong">Text size</AppText>
+      </Column>
+      <IconButton
+        icon={AArrowDown}
+        label="Smaller text"
+        isHighlighted
+        {...getStepProps(settings.fontSizePct - FONT_SIZE_STEP_PCT)}
+      />
+      <AppText variant="bodyStrong">{`${settings.fontSizePct} %`}</AppText>
+      <IconButton
+        icon={AArrowUp}
+        label="Larger text"
+        isHighlighted
+        {...getStepProps(settings.fontSizePct + FONT_SIZE_STEP_PCT)}
+      />
+    </Row>
+  );
+}
+
+interface DisplaySheetProps {
+  item: ReadingItem;
+  pageIndex: number;
+  onEditOrder: () => void;
+  onClose: () => void;
+}
+
+export function DisplaySheet({ item, pageIndex, onEditOrder, onClose }: DisplaySheetProps) {
+  const { database } = useRuntime();
+  const dialogs = useDialogs();
+  const environment = useReadingEnvironment();
+  const [settings, changeSettings] = useDisplaySettings(item.documentId);
+  const order = findOrderAtPage(settings.playingOrders, pageIndex);
+  return (
+    <Sheet title="Display" onClose={onClose}>
+      {item.type === 'pdf' ? (
+        <PdfLayoutControls documentId={item.documentId} />
+      ) : (
+        <FontSizeControl documentId={item.documentId} />
+      )}
+      <SegmentedControl
+        label="Paper"
+        options={THEME_OPTIONS}
+        value={getPageTheme(item, settings, environment)}
+        onChange={(theme) => changeSettings({ theme })}
+      />
+      <SegmentedControl
+        label="Forward, in every document"
+        options={MODE_OPTIONS}
+        value={environment.scrollStepPct === null ? 'page' : 'scroll'}
+        onChange={(mode) =>
+          dialogs.reportFailure(
+            'The change was not saved.',
+            updateSettings(database, GESTURE_SETTINGS, { mode }),
+          )
+        }
+      />
+      {item.type === 'pdf' && (
+        <ListRow
+          title="Repeats and jumps"
+          subtitle={order ? `Plays ${formatOrder(order)}` : 'Plays in printed order'}
+          leading={<Icon icon={Repeat} color="accent" />}
+          accessory={<Icon icon={ChevronRight} color="textMuted" />}
+          onPress={onEditOrder}
+        />
+      )}
+    </Sheet>
+  );
+}

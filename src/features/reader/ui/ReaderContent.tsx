@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+import type { PageInput } from '../../../../protocol/viewer/messages';
+import { LoadingState } from '../../../ui/Progress';
+import { useColors } from '../../../ui/theme';
+import { WebDocumentPane } from '../../web/ui/WebDocumentPane';
+import type { ReadingSession } from '../ReadingSession';
+import type { ReadingState } from '../readingState';
+import { FailureCard } from './FailureCard';
+import { useDisplaySettings } from './useDisplaySettings';
+
+interface ReaderContentProps {
+  session: ReadingSession;
+  state: ReadingState;
+  isLocked: boolean;
+  onInput: (input: PageInput) => void;
+}
+
+/** Covers the viewer whenever the current content is not one of its views. */
+export function ReaderContent({
+  session,
+  state: { item, content },
+  isLocked,
+  onInput,
+}: ReaderContentProps) {
+  const colors = useColors();
+  const [{ isReadingView }] = useDisplaySettings(item.documentId);
+  if (content.kind === 'view') return null;
+  return (
+    <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}>
+      {content.kind === 'loading' && <LoadingState label={`Opening ${item.title}`} />}
+      {content.kind === 'failure' && (
+        <FailureCard key={item.id} session={session} failure={content.failure} />
+      )}
+      {content.kind === 'web' && (
+        <WebDocumentPane
+          key={content.visitId}
+          ref={content.setSurface}
+          url={content.url}
+          initialScrollY={content.initialScrollY}
+          isReadingView={isReadingView}
+          isLocked={isLocked}
+          onScroll={(scrollY) => {
+            // The pane outlives a turn to the next item by one render.
+            if (session.state.getState().content === content)
+              session.updatePosition({ kind: 'web', scrollY });
+          }}
+          onInput={onInput}
+        />
+      )}
+    </View>
+  );
+}

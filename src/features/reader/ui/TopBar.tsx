@@ -1,0 +1,69 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Newspaper from 'lucide-react-native/icons/newspaper';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import { useAppNavigation, type AnnotateParams } from '../../../runtime/routes';
+import { AppText } from '../../../ui/AppText';
+import { IconButton } from '../../../ui/IconButton';
+import { Column, Row } from '../../../ui/Stack';
+import { GestureSwitch } from '../../gestures/ui/GestureSwitch';
+import { formatPageLabel, type ReadingState } from '../readingState';
+import { BookmarkToggle } from './BookmarkToggle';
+import { ReaderBar } from './ReaderBar';
+import { useDisplaySettings } from './useDisplaySettings';
+
+interface TopBarProps {
+  state: ReadingState;
+  /** `null` if the content cannot be annotated. */
+  annotateParams: AnnotateParams | null;
+}
+
+export function TopBar({ state, annotateParams }: TopBarProps) {
+  const navigation = useAppNavigation();
+  const { item, content, position } = state;
+  const [{ isReadingView }, changeSettings] = useDisplaySettings(item.documentId);
+  const pageLabel = formatPageLabel(state);
+  const passIndex = position?.kind === 'page' ? position.passIndex : 0;
+  return (
+    <ReaderBar edge="top">
+      <Row gap="xs">
+        <IconButton icon={ChevronLeft} label="Close reader" onPress={() => navigation.goBack()} />
+        <Column fill>
+          <AppText role="heading" aria-level={1} variant="itemTitle" numberOfLines={1}>
+            {item.title}
+          </AppText>
+          {pageLabel !== null && (
+            <Row gap="sm">
+              <AppText variant="caption" color="textMuted">
+                {pageLabel}
+              </AppText>
+              {passIndex > 0 && (
+                <AppText variant="captionStrong" color="accent">{`Pass ${passIndex + 1}`}</AppText>
+              )}
+            </Row>
+          )}
+        </Column>
+        {position && content.kind !== 'failure' && (
+          <BookmarkToggle documentId={item.documentId} position={position} />
+        )}
+        {annotateParams && (
+          <IconButton
+            icon={PencilLine}
+            label="Annotate"
+            onPress={() => navigation.navigate('Annotate', annotateParams)}
+          />
+        )}
+        {content.kind === 'web' && (
+          <IconButton
+            role="switch"
+            aria-checked={isReadingView}
+            icon={Newspaper}
+            label="Reading view"
+            isHighlighted={isReadingView}
+            onPress={() => changeSettings({ isReadingView: !isReadingView })}
+          />
+        )}
+        <GestureSwitch />
+      </Row>
+    </ReaderBar>
+  );
+}
