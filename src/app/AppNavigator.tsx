@@ -1,11 +1,11 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useColorScheme } from 'react-native';
 import { CloudScreen } from '../features/cloud/ui/CloudScreen';
 import { GestureSetupScreen } from '../features/gestures/ui/GestureSetupScreen';
 import { SetListDetailScreen } from '../features/setlists/ui/SetListDetailScreen';
 import { TunesScreen } from '../features/tunes/ui/TunesScreen';
 import type { StackParams } from '../runtime/routes';
+import { useIsDarkScheme } from '../ui/colorScheme';
 import { DialogHost } from '../ui/dialogs/DialogHost';
 import { useColors } from '../ui/theme';
 import { TabNavigator } from './TabNavigator';
@@ -16,7 +16,7 @@ const Stack = createNativeStackNavigator<StackParams>();
 function useNavigationTheme(): Theme {
   const colors = useColors();
   return {
-    dark: useColorScheme() === 'dark',
+    dark: useIsDarkScheme(),
     fonts: DefaultTheme.fonts,
     colors: {
       primary: colors.accent,

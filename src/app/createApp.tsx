@@ -1,5 +1,4 @@
 import type { ComponentType } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CloudProvider } from '../features/cloud/ui/CloudProvider';
@@ -7,6 +6,7 @@ import { GestureProvider } from '../features/gestures/ui/GestureProvider';
 import { LibraryProvider } from '../features/library/ui/LibraryProvider';
 import { RuntimeContext } from '../runtime/RuntimeContext';
 import type { Services } from '../runtime/Services';
+import { ColorSchemeProvider } from '../ui/colorScheme';
 import { DialogContext, DialogController } from '../ui/dialogs/DialogController';
 import { useColors } from '../ui/theme';
 import { useStore } from '../ui/useStore';
@@ -20,12 +20,11 @@ export function createApp(services: Services): ComponentType {
   const startup = startRuntime(services);
   const dialogs = new DialogController();
 
-  return function App() {
+  function AppContent() {
     const state = useStore(startup.state);
     const colors = useColors();
     return (
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
-        <StatusBar barStyle={useColorScheme() === 'dark' ? 'light-content' : 'dark-content'} />
         <SafeAreaProvider>
           <ErrorBoundary>
             {state.status === 'ready' ? (
@@ -46,6 +45,14 @@ export function createApp(services: Services): ComponentType {
           </ErrorBoundary>
         </SafeAreaProvider>
       </GestureHandlerRootView>
+    );
+  }
+
+  return function App() {
+    return (
+      <ColorSchemeProvider>
+        <AppContent />
+      </ColorSchemeProvider>
     );
   };
 }

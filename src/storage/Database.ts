@@ -31,6 +31,10 @@ function getKey(definition: AnyDefinition, id: string): string {
   return `${definition.name}/${id}`;
 }
 
+function getId(definition: AnyDefinition, key: string): string {
+  return key.slice(definition.name.length + 1);
+}
+
 /** The single reader and writer of the app's records. docs/storage.md describes the format. */
 export class Database {
   private readonly collections = new Map<string, Collection<StoredRecord>>();
@@ -58,11 +62,19 @@ export class Database {
     definition: CollectionDefinition<Value>,
     idPrefix = '',
   ): Promise<ReadableCollection<Value>> {
-    const ids = this.store
-      .listKeys(getKey(definition, idPrefix))
-      .map((key) => key.slice(definition.name.length + 1));
-    await this.loadEntries(definition, ids);
+    await this.loadEntries(definition, this.listIds(definition, idPrefix));
     return this.getCollection(definition);
+  }
+
+  /** Lists the stored IDs, including those of tombstones and unreadable records. */
+  listIds(definition: AnyDefinition, idPrefix = ''): string[] {
+    return this.store.listKeys(getKey(definition, idPrefix)).map((key) => getId(definition, key));
+  }
+
+  /** Returns the stored JSON by ID, without parsing or caching it. */
+  async readEnvelopes(definition: AnyDefinition, ids: string[]): Promise<Map<string, string>> {
+    const values = await this.store.readValues(ids.map((id) => getKey(definition, id)));
+    return new Map([...values].map(([key, json]) => [getId(definition, key), json]));
   }
 
   /**
@@ -110,17 +122,15 @@ export class Database {
     const unloadedIds = ids.filter((id) => !collection.getEntry(id));
     if (unloadedIds.length === 0) return;
 
-    const values = await this.store.readValues(unloadedIds.map((id) => getKey(definition, id)));
+    const values = await this.readEnvelopes(definition, unloadedIds);
     const unreadable: UnreadableRecord[] = [];
-    for (const id of unloadedIds) {
-      const key = getKey(definition, id);
-      const json = values.get(key);
+    for (const [id, json] of values) {
       // An entry that appeared during the read is newer than the value that was read.
-      if (json === undefined || collection.getEntry(id)) continue;
+      if (collection.getEntry(id)) continue;
       const entry = decodeEnvelope(definition, json);
       collection.setEntry(id, entry);
       if (entry.status === 'corrupt' || entry.status === 'newerFormat') {
-        unreadable.push({ key, reason: entry.status });
+        unreadable.push({ key: getKey(definition, id), reason: entry.status });
       }
     }
     if (unreadable.length > 0) {

@@ -11,7 +11,7 @@ export class WriteBatch {
   readonly writes: RecordWrite[] = [];
   readonly timestamp = new Date().toISOString();
 
-  /** Validates and writes a record. Only a restore passes `updatedAt`. */
+  /** Validates and writes a record. A write that is not the user's own work passes `updatedAt`. */
   putRecord<Value extends StoredRecord>(
     definition: CollectionDefinition<Value>,
     fields: NoInfer<RecordFields<Value>>,

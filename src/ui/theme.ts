@@ -1,4 +1,5 @@
-import { Platform, useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
+import { Platform, useWindowDimensions, type TextStyle } from 'react-native';
+import { useIsDarkScheme } from './colorScheme';
 
 const LIGHT_COLORS = {
   background: '#F7F2E8',
@@ -73,7 +74,7 @@ export const TYPOGRAPHY = {
 } satisfies Record<string, TextStyle>;
 
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+  return useIsDarkScheme() ? DARK_COLORS : LIGHT_COLORS;
 }
 
 /** `compact` is a phone, `medium` an upright tablet, and `expanded` has the tabs in a sidebar. */

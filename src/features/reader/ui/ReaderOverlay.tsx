@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TurnCue } from '../../../runtime/TurnCue';
 import { AppText } from '../../../ui/AppText';
+import { useForcedDarkScheme } from '../../../ui/colorScheme';
 import { SPACING } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { useStore } from '../../../ui/useStore';
@@ -48,6 +49,7 @@ export function ReaderOverlay({
     [content.kind, cursor, position],
   );
   const annotations = useReaderAnnotations(annotateParams);
+  useForcedDarkScheme(cursor?.view.theme === 'dark');
 
   function changeLock(shouldLock: boolean): void {
     setIsLocked(shouldLock);

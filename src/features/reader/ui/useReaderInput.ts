@@ -29,15 +29,17 @@ export function useReaderInput(
   const [{ splitYByPage }, changeSettings] = useDisplaySettings(item.documentId);
   const acceptsTurns = isFocused && !hasDialog;
 
+  function handleKey(key: string): void {
+    const direction = getKeyDirection(key, getSettings(database, PEDAL_SETTINGS));
+    if (direction) void session.turnPage(direction);
+    else if (key === 'Escape') toggleBars();
+  }
+
   function handlePageInput(input: PageInput): void {
     if (!acceptsTurns) return;
-    if (input.type === 'centerTapped') return toggleBars();
-    const direction =
-      input.type === 'keyPressed'
-        ? getKeyDirection(input.key, getSettings(database, PEDAL_SETTINGS))
-        : input.direction;
-    if (direction) void session.turnPage(direction);
-    else if (input.type === 'keyPressed' && input.key === 'Escape') toggleBars();
+    if (input.type === 'turnRequested') void session.turnPage(input.direction);
+    else if (input.type === 'keyPressed') handleKey(input.key);
+    else toggleBars();
   }
 
   async function openExternalLink(url: string): Promise<void> {
@@ -54,17 +56,19 @@ export function useReaderInput(
       case 'turnRequested':
       case 'centerTapped':
       case 'keyPressed':
-        return handlePageInput(event);
+        handlePageInput(event);
+        break;
       case 'offsetChanged':
-        return isFocused ? session.updateOffset(event.offset) : undefined;
+        if (isFocused) session.updateOffset(event.offset);
+        break;
       case 'splitMoved':
-        return changeSettings({
-          splitYByPage: { ...splitYByPage, [event.pageIndex]: event.splitY },
-        });
+        changeSettings({ splitYByPage: { ...splitYByPage, [event.pageIndex]: event.splitY } });
+        break;
       case 'externalLinkPressed':
-        return dialogs.reportFailure('The link could not be opened.', openExternalLink(event.url));
+        dialogs.reportFailure('The link could not be opened.', openExternalLink(event.url));
+        break;
       default:
-        return undefined;
+        break;
     }
   });
   useEffect(() => viewer.subscribeToEvents((event) => handleViewerEvent(event)), [viewer]);
