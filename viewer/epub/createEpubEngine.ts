@@ -1,9 +1,12 @@
 import { ViewerError } from '../../protocol/viewer/ViewerError';
 import type { TextView } from '../../protocol/viewer/views';
 import type { DocumentEngine, EngineContext } from '../DocumentEngine';
+import type { TextScreen } from './TextScreen';
 
 interface EpubEngine extends DocumentEngine<TextView> {
   filterVisibleAnchors(anchors: string[]): string[];
+  getScreen(): TextScreen | null;
+  addScreenListener(listener: () => void): void;
 }
 
 const rejectAsUnsupported = () =>
@@ -19,4 +22,6 @@ export const createEpubEngine: (context: EngineContext) => EpubEngine = () => ({
   prepareViews: () => undefined,
   hideView: () => undefined,
   filterVisibleAnchors: () => [],
+  getScreen: () => null,
+  addScreenListener: () => undefined,
 });
