@@ -2,17 +2,16 @@ import { createHash } from 'node:crypto';
 import { cp, mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { FALLBACK_FONT_FILES } from '../../viewer/pdf/fallbackFontFiles';
-import { bundleClassicScript } from '../bundleClassicScript';
+import { bundleClassicScript, getScriptHashSource } from '../bundleClassicScript';
 
 /**
  * Allows exactly one script, by hash. On a file:// page `'self'` would match every local file, so a
  * book could load an imported document as a script. Chapter frames inherit this policy.
  */
 function createContentSecurityPolicy(script: string): string {
-  const scriptHash = createHash('sha256').update(script).digest('base64');
   return [
     "default-src 'none'",
-    `script-src 'sha256-${scriptHash}' 'wasm-unsafe-eval'`,
+    `script-src ${getScriptHashSource(script)} 'wasm-unsafe-eval'`,
     'worker-src blob:',
     'frame-src blob:',
     "connect-src 'self' file: blob:",

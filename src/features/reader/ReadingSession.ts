@@ -26,6 +26,9 @@ interface SessionDependencies extends PoolDependencies {
   onSaveError: (error: unknown) => void;
 }
 
+/** A page that kills the viewer each time must not be loaded in an endless loop. */
+const MAX_OPERATION_ATTEMPTS = 2;
+
 /**
  * Owns the reading position. Every turn, from a gesture, a tap, a swipe or a pedal, goes through
  * `turnPage`. Operations run in order and none is dropped.
@@ -127,7 +130,7 @@ export class ReadingSession {
     return item;
   }
 
-  /** If the viewer is killed during an operation, restores the position and repeats it once. */
+  /** If the viewer is killed during an operation, restores the position and repeats it. */
   private runOperation(operation: () => Promise<void>): Promise<void> {
     const attemptOperation = async () => {
       if (this.isClosed) return;
@@ -137,19 +140,19 @@ export class ReadingSession {
       }
       await operation();
     };
-    return this.enqueueTask(() =>
-      attemptOperation()
-        .catch(attemptOperation)
-        .catch(() => {
-          // A page that kills the viewer each time must not be loaded in an endless loop.
-          this.hasViewerRestarted = false;
-          this.state.setState({
-            ...this.state.getState(),
-            content: { kind: 'failure', failure: 'unreadable' },
-            cursor: null,
-          });
-        }),
-    );
+    return this.enqueueTask(async () => {
+      for (let attempt = 0; attempt < MAX_OPERATION_ATTEMPTS; attempt++) {
+        try {
+          await attemptOperation();
+          return;
+        } catch (error) {
+          if (!hasViewerErrorCode(error, 'terminated')) throw error;
+        }
+      }
+      this.hasViewerRestarted = false;
+      const content = { kind: 'failure', failure: 'unreadable' } as const;
+      this.state.setState({ ...this.state.getState(), content, cursor: null });
+    });
   }
 
   /** Lets the webpage or the viewer take the turn. Resolves to `false` at the edge. */

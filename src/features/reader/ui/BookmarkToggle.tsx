@@ -9,13 +9,14 @@ import { IconButton } from '../../../ui/IconButton';
 import { addBookmark, isBookmarkAt, selectBookmarks } from '../bookmarks';
 import { useBookmarkActions } from './useBookmarkActions';
 
-export function BookmarkToggle({
-  documentId,
-  position,
-}: {
+interface BookmarkToggleProps {
   documentId: string;
   position: ReadingPosition;
-}) {
+  /** Given for a webpage that is not in the library yet. It stores it under `documentId`. */
+  saveDocument?: () => Promise<unknown>;
+}
+
+export function BookmarkToggle({ documentId, position, saveDocument }: BookmarkToggleProps) {
   const { database, viewer } = useRuntime();
   const dialogs = useDialogs();
   const { editLabel, removeBookmark } = useBookmarkActions();
@@ -39,6 +40,7 @@ export function BookmarkToggle({
   );
 
   async function bookmarkPosition(): Promise<void> {
+    await saveDocument?.();
     const bookmark = await addBookmark(database, documentId, position);
     dialogs.showToast({
       message: 'Bookmarked',
