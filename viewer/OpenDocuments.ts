@@ -18,7 +18,10 @@ export class OpenDocuments {
     { document: Promise<OpenDocument>; referenceCount: number }
   >();
 
-  constructor(private readonly engines: Record<FileType, Engine>) {}
+  constructor(
+    private readonly engines: Record<FileType, Engine>,
+    private readonly onClose: (documentId: string) => void,
+  ) {}
 
   async openDocument(request: OpenRequest): Promise<DocumentSummary> {
     const entry = this.entries.get(request.documentId) ?? {
@@ -42,6 +45,7 @@ export class OpenDocuments {
     if (--entry.referenceCount > 0) return;
     this.entries.delete(documentId);
     engine.closeDocument(documentId);
+    this.onClose(documentId);
   }
 
   getDocument(documentId: string): Promise<OpenDocument> {

@@ -1,17 +1,14 @@
 import { clampNumber } from '../protocol/numbers';
 import type { TurnStep } from '../protocol/viewer/views';
-import { flashContinuationMarker } from './continuationMarker';
 import { debounce } from './debounce';
 import type { EngineContext } from './DocumentEngine';
 import type { Point, Rect, Size } from './geometry';
 import { observePointer } from './input/pageInput';
 import { observeZoom } from './input/zoomInput';
+import { EDGE_TOLERANCE_PX, scrollByStep, SETTLE_DELAY_MS } from './scrollByStep';
 
 const MAX_ZOOM = 5;
 const DOUBLE_TAP_ZOOM = 2;
-const SETTLE_DELAY_MS = 120;
-/** A remainder this small is rounding, not content to scroll to. */
-const EDGE_TOLERANCE_PX = 2;
 
 interface ScrollerOptions {
   onZoomEnd: () => void;
@@ -83,16 +80,8 @@ export class ZoomableScroller {
   }
 
   /** Returns `false` in page mode, and at the edge of the content. */
-  scrollByStep({ direction, scrollStepPct }: TurnStep): boolean {
-    const { scrollTop, scrollHeight, clientHeight } = this.element;
-    const isForward = direction === 'forward';
-    const remainingPx = isForward ? scrollHeight - clientHeight - scrollTop : scrollTop;
-    if (scrollStepPct === null || remainingPx <= EDGE_TOLERANCE_PX) return false;
-
-    const distancePx = Math.min(remainingPx, (clientHeight * scrollStepPct) / 100);
-    this.element.scrollTop += isForward ? distancePx : -distancePx;
-    flashContinuationMarker(document, isForward ? clientHeight - distancePx : distancePx);
-    return true;
+  scrollByStep(step: TurnStep): boolean {
+    return scrollByStep(this.element, step);
   }
 
   private zoomAround(zoom: number, center: Point): void {

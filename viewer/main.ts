@@ -13,6 +13,7 @@ const emitEvent = (event: ViewerEvent) => postMessageToApp({ type: 'event', even
 
 const { ink, inkCommands } = createInkLayer({
   emitEvent,
+  getPdfFile: (documentId) => engines.pdf.getFile(documentId),
   getDocumentSource: async (documentId) => (await documents.getDocument(documentId)).source,
 });
 
@@ -32,7 +33,7 @@ function createEngineContext(): EngineContext {
 const pdfContext = createEngineContext();
 const epubContext = createEngineContext();
 const engines = { pdf: new PdfEngine(pdfContext), epub: createEpubEngine(epubContext) };
-const documents = new OpenDocuments(engines);
+const documents = new OpenDocuments(engines, (documentId) => ink.releaseDocument(documentId));
 
 observeKeys(document, emitEvent);
 // The engines zoom their own content. WebKit must not also zoom the whole page.

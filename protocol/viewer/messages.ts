@@ -3,7 +3,7 @@ import { commandSchemas, type CommandName } from './commands';
 import { pageIndexSchema } from './documents';
 import { inkEventSchemas } from './inkMessages';
 import { VIEWER_ERROR_CODES } from './ViewerError';
-import { directionSchema, viewOffsetSchema } from './views';
+import { directionSchema, fontSizePctSchema, viewOffsetSchema } from './views';
 
 export const viewerRequestSchema = z.object({
   requestId: z.int(),
@@ -28,6 +28,8 @@ const viewerEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('offsetChanged'), offset: viewOffsetSchema }),
   z.object({ type: z.literal('splitMoved'), pageIndex: pageIndexSchema, splitY: z.number() }),
   z.object({ type: z.literal('externalLinkPressed'), url: z.string().regex(/^https?:\/\//i) }),
+  /** A zoom gesture on reflowed text. */
+  z.object({ type: z.literal('fontSizeRequested'), fontSizePct: fontSizePctSchema }),
   ...inkEventSchemas,
 ]);
 export type ViewerEvent = z.infer<typeof viewerEventSchema>;

@@ -10,6 +10,7 @@ export type PageTheme = z.infer<typeof pageThemeSchema>;
 export const pageFitSchema = z.enum(['page', 'width']);
 export type PageFit = z.infer<typeof pageFitSchema>;
 
+export const FONT_SIZE_STEP_PCT = 10;
 export const fontSizePctSchema = z.int().min(70).max(250);
 
 const pdfViewBaseSchema = z.object({

@@ -4,6 +4,8 @@ import path from 'node:path';
 import { FALLBACK_FONT_FILES } from '../../viewer/pdf/fallbackFontFiles';
 import { bundleClassicScript, getScriptHashSource } from '../bundleClassicScript';
 
+const STYLESHEET_PATHS = ['viewer/viewer.css', 'viewer/epub/epub.css'];
+
 /**
  * Allows exactly one script, by hash. On a file:// page `'self'` would match every local file, so a
  * book could load an imported document as a script. Chapter frames inherit this policy.
@@ -13,12 +15,10 @@ function createContentSecurityPolicy(script: string): string {
     "default-src 'none'",
     `script-src ${getScriptHashSource(script)} 'wasm-unsafe-eval'`,
     'worker-src blob:',
-    'frame-src blob:',
     "connect-src 'self' file: blob:",
     "style-src 'unsafe-inline' blob:",
     'img-src blob: data:',
     'font-src blob: data:',
-    'media-src blob:',
     "base-uri 'none'",
     "form-action 'none'",
   ].join('; ');
@@ -26,10 +26,10 @@ function createContentSecurityPolicy(script: string): string {
 
 async function buildPage(): Promise<string> {
   const script = await bundleClassicScript('viewer/main.ts');
-  const styles = await readFile('viewer/viewer.css', 'utf8');
+  const styles = await Promise.all(STYLESHEET_PATHS.map((filePath) => readFile(filePath, 'utf8')));
   return (await readFile('viewer/index.html', 'utf8'))
     .replace('{{contentSecurityPolicy}}', createContentSecurityPolicy(script))
-    .replace('{{content}}', () => `<style>${styles}</style><script>${script}</script>`);
+    .replace('{{content}}', () => `<style>${styles.join('')}</style><script>${script}</script>`);
 }
 
 /** Phones copy the viewer beside the documents whenever this hash changes. */

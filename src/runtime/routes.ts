@@ -17,6 +17,8 @@ export interface AnnotateParams {
   /** What the Reader was showing. */
   view: View;
   position: ReadingPosition;
+  /** Opens this annotation instead of the current page's. */
+  annotationId?: string;
 }
 
 export type TabParams = Record<'Library' | 'SetLists' | 'Web' | 'Settings', undefined>;

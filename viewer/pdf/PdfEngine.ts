@@ -98,7 +98,7 @@ export class PdfEngine implements DocumentEngine<PdfView> {
     this.displayed?.rendered.flashLandingMark(pageIndex, point);
   }
 
-  private getFile(documentId: string): PdfFile {
+  getFile(documentId: string): PdfFile {
     const file = this.files.get(documentId);
     if (!file) throw new Error(`PDF "${documentId}" is not open`);
     return file;

@@ -5,7 +5,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import RectangleVertical from 'lucide-react-native/icons/rectangle-vertical';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Rows2 from 'lucide-react-native/icons/rows-2';
-import { fontSizePctSchema } from '../../../../protocol/viewer/views';
+import { FONT_SIZE_STEP_PCT, fontSizePctSchema } from '../../../../protocol/viewer/views';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { GESTURE_SETTINGS } from '../../../storage/schemas/gestureSettings';
 import { updateSettings } from '../../../storage/settings';
@@ -46,7 +46,6 @@ const THEME_OPTIONS = [
   { value: 'sepia', label: 'Sepia' },
   { value: 'dark', label: 'Night' },
 ] as const;
-const FONT_SIZE_STEP_PCT = 10;
 
 function PdfLayoutControls({ documentId }: { documentId: string }) {
   const [settings, changeSettings] = useDisplaySettings(documentId);
@@ -164,6 +163,14 @@ export function DisplaySheet({ item, pageIndex, onEditOrder, onClose }: DisplayS
           )
         }
       />
+      {item.type === 'epub' && (
+        <SegmentedControl
+          label="Fixed pages, such as comics"
+          options={FIT_OPTIONS}
+          value={settings.fit}
+          onChange={(fit) => changeSettings({ fit })}
+        />
+      )}
       {item.type === 'pdf' && (
         <ListRow
           title="Repeats and jumps"

@@ -37,18 +37,21 @@ export function ReaderOverlay({
   const state = useStore(session.state);
   const { content, cursor, position } = state;
   const [isLocked, setIsLocked] = useState(false);
-  const { areBarsVisible, setAreBarsVisible, postponeAutoHide } = useBarVisibility(session);
+  const annotateParams = useMemo(
+    () => (content.kind === 'view' && cursor && position ? { view: cursor.view, position } : null),
+    [content.kind, cursor, position],
+  );
+  const annotations = useReaderAnnotations(annotateParams);
+  const { areBarsVisible, setAreBarsVisible, postponeAutoHide } = useBarVisibility(
+    session,
+    annotations.notice !== null,
+  );
   const { handlePageInput, focusPage } = useReaderInput(session, {
     isFocused,
     isLocked,
     toggleBars: () => setAreBarsVisible((areVisible) => !areVisible),
   });
   const editOrder = useOrderEditor(session, () => onRecordingChange(true));
-  const annotateParams = useMemo(
-    () => (content.kind === 'view' && cursor && position ? { view: cursor.view, position } : null),
-    [content.kind, cursor, position],
-  );
-  const annotations = useReaderAnnotations(annotateParams);
   useForcedDarkScheme(cursor?.view.theme === 'dark');
 
   function changeLock(shouldLock: boolean): void {

@@ -9,7 +9,7 @@ const AUTO_HIDE_DELAY_MS = 5000;
  * The bars hide on each turn. They also hide shortly after gestures are switched on, because the
  * player's hands are then on the instrument, unless the user touches them first.
  */
-export function useBarVisibility(session: ReadingSession) {
+export function useBarVisibility(session: ReadingSession, hasNotice: boolean) {
   const [areBarsVisible, setAreBarsVisible] = useState(true);
   const [interactionCount, setInteractionCount] = useState(0);
   const { isEnabled: areGesturesOn } = useSettings(GESTURE_SETTINGS);
@@ -20,10 +20,10 @@ export function useBarVisibility(session: ReadingSession) {
   );
 
   useEffect(() => {
-    if (!areGesturesOn || !areBarsVisible) return;
+    if (!areGesturesOn || !areBarsVisible || hasNotice) return;
     const timer = setTimeout(() => setAreBarsVisible(false), AUTO_HIDE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [areGesturesOn, areBarsVisible, interactionCount]);
+  }, [areGesturesOn, areBarsVisible, hasNotice, interactionCount]);
 
   return {
     areBarsVisible,

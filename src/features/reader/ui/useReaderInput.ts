@@ -64,6 +64,9 @@ export function useReaderInput(
       case 'splitMoved':
         changeSettings({ splitYByPage: { ...splitYByPage, [event.pageIndex]: event.splitY } });
         break;
+      case 'fontSizeRequested':
+        changeSettings({ fontSizePct: event.fontSizePct });
+        break;
       case 'externalLinkPressed':
         dialogs.reportFailure('The link could not be opened.', openExternalLink(event.url));
         break;
