@@ -13,6 +13,8 @@ import { TrackingProblemDetector, type TrackingProblem } from './TrackingProblem
 
 /** A screen that needs the camera. */
 export interface CameraClient {
+  /** Set by screens that show or measure every gesture, not only the assigned ones. */
+  needsEveryFrame: boolean;
   getSettings: () => GestureSettings;
   onRecognition: (recognition: Recognition) => void;
 }
@@ -28,6 +30,7 @@ export class GestureCamera {
   private clients: CameraClient[] = [];
   private isAppVisible = true;
   private session: CaptureSession | null = null;
+  private isSessionIdle = false;
   private stallTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly tracker: FaceTracker) {}
@@ -70,9 +73,9 @@ export class GestureCamera {
     const client = this.clients.at(-1);
     if (!client) return;
     const recognition = recognizer.recognizeFrame(frame, client.getSettings());
-    if (recognition.isIdle !== this.recognition.getState()?.isIdle) {
-      this.session?.setIdle?.(recognition.isIdle);
-    }
+    const isIdle = recognition.isIdle && !client.needsEveryFrame;
+    if (isIdle !== this.isSessionIdle) this.session?.setIdle?.(isIdle);
+    this.isSessionIdle = isIdle;
     this.failure.setState(null);
     this.state.setState(recognition.state);
     this.recognition.setState(recognition);
@@ -93,6 +96,7 @@ export class GestureCamera {
   private stopCapture(): void {
     this.session?.stop();
     this.session = null;
+    this.isSessionIdle = false;
     this.resetStatus(null);
   }
 

@@ -24,15 +24,14 @@ export function getDefaultHoldMs(...gestures: GestureChoice[]): number {
   return usesMouth ? MOUTH_HOLD_MS : GESTURE_SETTINGS.defaults.holdMs;
 }
 
-/** Changes the gestures. A hold time that is at its default moves to the new pair's default. */
-export function assignGestures(
+/** Returns the new pair and its hold time. A hold at its default moves to the new pair's default. */
+export function getAssignmentChanges(
   settings: GestureSettings,
   changes: Partial<GesturePair>,
-): GestureSettings {
-  const next = { ...settings, ...changes };
+): GesturePair & { holdMs: number } {
+  const { forwardGesture, backGesture } = { ...settings, ...changes };
   const isHoldAtDefault =
     settings.holdMs === getDefaultHoldMs(settings.forwardGesture, settings.backGesture);
-  return isHoldAtDefault
-    ? { ...next, holdMs: getDefaultHoldMs(next.forwardGesture, next.backGesture) }
-    : next;
+  const holdMs = isHoldAtDefault ? getDefaultHoldMs(forwardGesture, backGesture) : settings.holdMs;
+  return { forwardGesture, backGesture, holdMs };
 }

@@ -1,5 +1,6 @@
+import { clampNumber } from '../../../protocol/numbers';
 import type { FaceFrame } from '../../ports/FaceTracker';
-import type { Gesture } from '../../storage/schemas/gestureSettings';
+import { SETTING_RANGES, type Gesture } from '../../storage/schemas/gestureSettings';
 
 /** A frame that is `undecided`, such as a blink, neither continues a hold nor counts as a release. */
 export type GesturePhase = 'held' | 'released' | 'undecided';
@@ -36,6 +37,11 @@ export function getThreshold(sensitivity: number): number {
   return (90 - 6 * sensitivity) / 100;
 }
 
+export function getNearestSensitivity(threshold: number): number {
+  const { min, max } = SETTING_RANGES.sensitivity;
+  return clampNumber(Math.round((90 - 100 * threshold) / 6), min, max);
+}
+
 export function getRequiredHoldMs(gesture: Gesture, holdMs: number): number {
   return isWink(gesture) ? Math.max(holdMs, MIN_WINK_MS) : holdMs;
 }
@@ -49,7 +55,7 @@ export function getGestureLevel(gesture: Gesture, frame: FaceFrame): number {
   return isMeasurable(frame) ? Math.max(0, roundLevel(LEVEL_READERS[gesture](frame))) : 0;
 }
 
-function isOtherEyeOpen(wink: Gesture, { leftEyeOpen, rightEyeOpen }: FaceFrame): boolean {
+export function isOtherEyeOpen(wink: Gesture, { leftEyeOpen, rightEyeOpen }: FaceFrame): boolean {
   const [winkingEye, otherEye] =
     wink === 'rightWink' ? [rightEyeOpen, leftEyeOpen] : [leftEyeOpen, rightEyeOpen];
   return otherEye > OPEN_EYE_LEVEL && roundLevel(otherEye - winkingEye) >= MIN_EYE_DIFFERENCE;

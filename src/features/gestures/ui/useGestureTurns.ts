@@ -7,7 +7,11 @@ import { useCamera } from './useCamera';
 /** Runs the camera while `isActive`, gestures are on and the app is visible. */
 export function useGestureTurns(isActive: boolean, onTurn: (direction: Direction) => void): void {
   const { isEnabled } = useGestures();
-  useCamera(isActive && isEnabled, useSettings(GESTURE_SETTINGS), ({ event }) => {
-    if (event) onTurn(event.direction);
+  useCamera({
+    isActive: isActive && isEnabled,
+    settings: useSettings(GESTURE_SETTINGS),
+    onRecognition({ event }) {
+      if (event) onTurn(event.direction);
+    },
   });
 }
