@@ -1,5 +1,6 @@
 import type { WebServices } from '../../../ports/WebPageHost';
+import { LivePageHost } from './LivePageHost';
 
 export function createWebServices(): WebServices {
-  return {};
+  return { WebPageHost: LivePageHost, requiresBackendForWebpages: false };
 }

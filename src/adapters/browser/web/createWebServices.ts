@@ -1,5 +1,0 @@
-import type { WebServices } from '../../../ports/WebPageHost';
-
-export function createWebServices(): WebServices {
-  return {};
-}
