@@ -1,4 +1,4 @@
-import type { Point } from '../geometry';
+import type { Point } from '../../protocol/geometry';
 
 // The page may be in another frame, so this directory avoids `instanceof` and the global `document`.
 

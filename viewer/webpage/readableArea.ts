@@ -1,4 +1,4 @@
-import { createRect, intersectRects, type Point, type Rect } from '../geometry';
+import { createRect, intersectRects, type Point, type Rect } from '../../protocol/geometry';
 import { findElementAt, listAncestors } from './elementTree';
 
 export const SAMPLE_FRACTIONS = [0.25, 0.5, 0.75];

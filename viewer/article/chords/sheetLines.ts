@@ -1,4 +1,4 @@
-import type { Rect } from '../../geometry';
+import type { Rect } from '../../../protocol/geometry';
 
 /** One chord, or one character of the lyrics, where the page displays it. */
 export interface PlacedText {
