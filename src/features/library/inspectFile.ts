@@ -2,7 +2,7 @@ import type { DocumentSummary, FileType } from '../../../protocol/viewer/documen
 import { createUuid } from '../../core/uuid';
 import type { LibraryDependencies } from './LibraryDependencies';
 
-interface StoredFile {
+export interface StoredFile {
   path: string;
   type: FileType;
   password: string | null;

@@ -1,8 +1,6 @@
-import type { FileType } from '../../../../protocol/viewer/documents';
-import { UserFacingError } from '../../../core/errors';
 import { createUuid } from '../../../core/uuid';
 import type { ExternalFile } from '../../../ports/fileExchange';
-import type { FileStore } from '../../../ports/FileStore';
+import type { FileStore, ProgressOptions } from '../../../ports/FileStore';
 import { createTemporaryPath, getDocumentPath } from '../../../storage/filePaths';
 import {
   createDocumentFields,
@@ -11,71 +9,101 @@ import {
   type DocumentRecord,
 } from '../../../storage/schemas/document';
 import { TUNE_LISTS } from '../../../storage/schemas/tuneList';
-import { convertOutlineToTunes } from '../../tunes/outlineTunes';
-import { inspectFile } from '../inspectFile';
 import type { LibraryDependencies } from '../LibraryDependencies';
-import { renderThumbnail } from '../ThumbnailCache';
-import { detectFileType, FILE_HEADER_LENGTH } from './fileFormat';
-import {
-  EMPTY_FILE_MESSAGE,
-  OVERSIZED_FILE_MESSAGE,
-  UNSUPPORTED_FORMAT_MESSAGE,
-} from './importErrors';
+import { discardFile } from '../sweepStorage';
+import { getThumbnailKey } from '../ThumbnailCache';
+import { checkSizeLimit, identifyFile, type FileIdentity } from './identifyFile';
+import { readFileContent, type FileContent, type PasswordPrompt } from './readFileContent';
 
-export const MAX_FILE_SIZE_BYTES = 200 * 1024 * 1024;
+/** The rest of the progress is hashing the file and opening it. */
+const COPY_PROGRESS_SHARE = 0.7;
 
+interface ImportOptions extends ProgressOptions {
+  askForPassword: PasswordPrompt;
+}
+
+export interface ImportOutcome {
+  /** `duplicate` means that the library already had the file, as the document `documentId`. */
+  status: 'imported' | 'duplicate';
+  documentId: string;
+}
+
+/**
+ * Copies the file to a temporary path, validates it, renames it, and writes the record last. An
+ * interruption at any step leaves at most a file without a record, which the sweep removes.
+ */
 export async function importFile(
   dependencies: LibraryDependencies,
   file: ExternalFile,
-): Promise<DocumentRecord> {
-  const { fileStore, database, viewer } = dependencies;
+  { signal, onProgress, askForPassword }: ImportOptions,
+): Promise<ImportOutcome> {
+  const { database, fileStore } = dependencies;
+  checkSizeLimit(file.sizeBytes ?? 0);
   const path = createTemporaryPath();
-  checkFileSize(file.sizeBytes);
-  try {
-    await fileStore.copyFile(file.handle, path);
-    const { type, sizeBytes, sha256 } = await identifyFile(fileStore, path);
-    const content = await inspectFile(
-      dependencies,
-      { path, type, password: null },
-      async (documentId, summary) => ({
-        ...summary,
-        thumbnail: await renderThumbnail(viewer, documentId),
-        outline: type === 'pdf' ? await viewer.sendCommand('getOutline', { documentId }) : [],
-      }),
-    );
-    const id = createUuid();
-    const localPath = getDocumentPath(id, type);
+
+  async function storeFile(localPath: string, writeRecord: () => Promise<void>): Promise<void> {
+    if (signal?.aborted) throw new Error('The import was aborted');
     await fileStore.moveFile(path, localPath);
-    const title =
-      normalizeTitle(content.title ?? '') ||
-      normalizeTitle(file.name.replace(/\.(pdf|epub)$/i, '')) ||
-      'Untitled';
-    const { pageCount } = content;
-    const tunes = convertOutlineToTunes(content.outline, pageCount);
-    return await database.commitBatch((batch) => {
-      if (tunes.length > 0) batch.putRecord(TUNE_LISTS, { id, tunes });
-      return batch.putRecord(
-        DOCUMENTS,
-        createDocumentFields({ id, title, type, localPath, sha256, sizeBytes, pageCount }),
-      );
+    await writeRecord().catch(async (error: unknown) => {
+      await discardFile(fileStore, localPath);
+      throw error;
     });
+  }
+
+  try {
+    await fileStore.copyFile(file.handle, path, {
+      signal,
+      onProgress: (fraction) => onProgress?.(fraction * COPY_PROGRESS_SHARE),
+    });
+    const identity = await identifyFile(fileStore, path);
+    const documents = database.getCollection(DOCUMENTS).getRecords();
+    const existing = documents.find((document) => document.sha256 === identity.sha256);
+    const id = existing?.id ?? createUuid();
+    const localPath = getDocumentPath(id, identity.type);
+
+    if (existing) {
+      if (await hasLocalFile(fileStore, existing)) return { status: 'duplicate', documentId: id };
+      await storeFile(localPath, () => database.updateRecord(DOCUMENTS, id, () => ({ localPath })));
+    } else {
+      const content = await readFileContent(
+        dependencies,
+        { path, type: identity.type },
+        askForPassword,
+      );
+      const title = chooseTitle(content.title, file.name);
+      await storeFile(localPath, () =>
+        addDocument(dependencies, { ...identity, ...content, id, title, localPath }),
+      );
+    }
+    return { status: 'imported', documentId: id };
   } finally {
-    await fileStore.deleteFile(path);
+    await discardFile(fileStore, path);
   }
 }
 
-function checkFileSize(sizeBytes: number | null): void {
-  if (sizeBytes === 0) throw new UserFacingError(EMPTY_FILE_MESSAGE);
-  if ((sizeBytes ?? 0) > MAX_FILE_SIZE_BYTES) throw new UserFacingError(OVERSIZED_FILE_MESSAGE);
+export async function hasLocalFile(
+  fileStore: FileStore,
+  document: DocumentRecord,
+): Promise<boolean> {
+  if (document.localPath === null) return false;
+  return (await fileStore.getFileSize(document.localPath)) === document.sizeBytes;
 }
 
-async function identifyFile(
-  fileStore: FileStore,
-  path: string,
-): Promise<{ type: FileType; sizeBytes: number; sha256: string }> {
-  const sizeBytes = (await fileStore.getFileSize(path)) ?? 0;
-  checkFileSize(sizeBytes);
-  const type = detectFileType(await fileStore.readFileHeader(path, FILE_HEADER_LENGTH));
-  if (!type) throw new UserFacingError(UNSUPPORTED_FORMAT_MESSAGE);
-  return { type, sizeBytes, sha256: await fileStore.hashFile(path) };
+function chooseTitle(embeddedTitle: string | null, fileName: string): string {
+  const baseName = fileName.replace(/(\.(pdf|epub))+$/i, '');
+  return normalizeTitle(embeddedTitle ?? '') || normalizeTitle(baseName) || 'Untitled';
+}
+
+type NewDocument = FileIdentity & FileContent & { id: string; title: string; localPath: string };
+
+async function addDocument(
+  { database, cacheStore }: LibraryDependencies,
+  { thumbnail, tunes, ...fields }: NewDocument,
+): Promise<void> {
+  // A failure is ignored, since a missing thumbnail is rendered when it is first displayed.
+  await cacheStore.setMany({ [getThumbnailKey(fields.id)]: thumbnail }).catch(() => undefined);
+  await database.commitBatch((batch) => {
+    batch.putRecord(DOCUMENTS, createDocumentFields(fields));
+    if (tunes.length > 0) batch.putRecord(TUNE_LISTS, { id: fields.id, tunes });
+  });
 }

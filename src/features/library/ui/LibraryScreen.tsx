@@ -1,69 +1,75 @@
-import FolderOpen from 'lucide-react-native/icons/folder-open';
-import Music from 'lucide-react-native/icons/music';
-import Plus from 'lucide-react-native/icons/plus';
-import { FlatList } from 'react-native';
-import { formatCount } from '../../../core/formatting';
-import { useAppNavigation } from '../../../runtime/routes';
-import { useRuntime } from '../../../runtime/RuntimeContext';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useEffect, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useRecords } from '../../../runtime/useRecords';
 import { DOCUMENTS } from '../../../storage/schemas/document';
-import { Button } from '../../../ui/Button';
-import { useDialogs } from '../../../ui/dialogs/DialogController';
 import { EmptyState } from '../../../ui/EmptyState';
-import { ListRow } from '../../../ui/ListRow';
+import { LoadingState } from '../../../ui/Progress';
 import { Screen } from '../../../ui/Screen';
-import { useScreenPadding } from '../../../ui/theme';
-import { describeImportError, IMPORT_FAILED_MESSAGE } from '../import/importErrors';
-import { importFile } from '../import/importFile';
+import { SPACING, useScreenPadding } from '../../../ui/theme';
+import { useLoadTunes } from '../../tunes/ui/useLoadTunes';
+import { EmptyLibrary } from './EmptyLibrary';
+import { ImportButton } from './ImportButton';
+import { ImportProgress } from './ImportProgress';
+import { ImportResults } from './ImportResults';
+import { useLibrary } from './LibraryContext';
+import { LibraryList } from './LibraryList';
+import { SearchField } from './SearchField';
+import { UnreadableRecordsNotice } from './UnreadableRecordsNotice';
+import { useIncomingFileToasts } from './useIncomingFileToasts';
+import { useLibrarySections } from './useLibrarySections';
 
 export function LibraryScreen() {
-  const { services, database, viewer } = useRuntime();
-  const dialogs = useDialogs();
-  const navigation = useAppNavigation();
-  const documents = useRecords(DOCUMENTS);
-  const padding = useScreenPadding();
+  const { search } = useLibrary();
+  const paddingHorizontal = useScreenPadding();
+  const hasDocuments = useRecords(DOCUMENTS).length > 0;
+  const [searchText, setSearchText] = useState('');
+  const query = searchText.trim();
+  const sections = useLibrarySections(query);
+  const isLoadingTunes = useLoadTunes();
+  useIncomingFileToasts();
 
-  async function importDeviceFiles() {
-    for (const file of await services.filePicker.pickDocuments()) {
-      await importFile({ ...services, database, viewer }, file).catch((error: unknown) => {
-        dialogs.showToast({
-          message: `${IMPORT_FAILED_MESSAGE}. ${describeImportError(error)}`,
-          isError: true,
-        });
-      });
-    }
-  }
+  useEffect(() => {
+    if (!isLoadingTunes) search.prepareIndexes();
+  }, [search, isLoadingTunes]);
 
-  function showImportMenu() {
-    dialogs.showMenu({
-      title: 'Import',
-      items: [
-        { label: 'Device files', icon: FolderOpen, onSelect: () => void importDeviceFiles() },
-      ],
-    });
+  function renderEmptyState() {
+    if (query === '') return <EmptyLibrary />;
+    if (isLoadingTunes) return <LoadingState label="Loading tunes" />;
+    return (
+      <EmptyState
+        icon={SearchX}
+        title={`Nothing matches “${query}”`}
+        description="Check the spelling, or try fewer words."
+      />
+    );
   }
 
   return (
-    <Screen
-      title="Library"
-      actions={<Button label="Import" variant="primary" icon={Plus} onPress={showImportMenu} />}
-    >
-      {documents.length === 0 ? (
-        <EmptyState icon={Music} title="No documents yet – import a PDF, ebook or webpage." />
-      ) : (
-        <FlatList
-          data={documents}
-          contentContainerStyle={{ paddingHorizontal: padding }}
-          renderItem={({ item }) => (
-            <ListRow
-              title={item.title}
-              titleVariant="itemTitle"
-              subtitle={item.pageCount ? formatCount(item.pageCount, 'page') : 'Webpage'}
-              onPress={() => navigation.navigate('Reader', { documentId: item.id })}
-            />
-          )}
-        />
+    <Screen title="Library" actions={<ImportButton />}>
+      {(hasDocuments || query !== '') && (
+        <View style={[styles.search, { paddingHorizontal }]}>
+          <SearchField
+            placeholder="Search documents and tunes"
+            query={searchText}
+            onChange={setSearchText}
+          />
+        </View>
       )}
+      <ScrollView
+        style={styles.notices}
+        contentContainerStyle={{ paddingHorizontal, gap: SPACING.sm }}
+      >
+        <ImportProgress />
+        <ImportResults />
+        <UnreadableRecordsNotice />
+      </ScrollView>
+      <LibraryList sections={sections} emptyState={renderEmptyState()} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { paddingBottom: SPACING.sm },
+  notices: { flexGrow: 0, flexShrink: 0, maxHeight: '45%' },
+});

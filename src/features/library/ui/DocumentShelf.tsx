@@ -1,0 +1,56 @@
+import { FlatList, StyleSheet } from 'react-native';
+import { formatTimeAgo } from '../../../core/formatting';
+import { AppText } from '../../../ui/AppText';
+import { SPACING, useScreenPadding, useSizeClass } from '../../../ui/theme';
+import { Touchable } from '../../../ui/Touchable';
+import { describeExtent, type LibraryEntry } from '../libraryEntries';
+import { CloudMark } from './CloudMark';
+import { DOCUMENT_ICONS } from './documentIcons';
+import { IconCaption } from './IconCaption';
+import { Thumbnail } from './Thumbnail';
+import { useEntryActions } from './useEntryActions';
+
+const CARD_WIDTHS = { compact: 104, medium: 148, expanded: 148 };
+
+/** A row of first pages that scrolls sideways. */
+export function DocumentShelf({ entries }: { entries: LibraryEntry[] }) {
+  const actions = useEntryActions();
+  const width = CARD_WIDTHS[useSizeClass()];
+  const padding = useScreenPadding();
+  return (
+    <FlatList
+      horizontal
+      data={entries}
+      keyExtractor={({ document }) => document.id}
+      initialNumToRender={7}
+      keyboardShouldPersistTaps="handled"
+      style={{ marginHorizontal: -padding }}
+      contentContainerStyle={[styles.content, { paddingHorizontal: padding, gap: 0.75 * padding }]}
+      renderItem={({ item: entry }) => {
+        const { document } = entry;
+        return (
+          <Touchable
+            style={{ width }}
+            onPress={() => actions.openEntry(entry)}
+            onLongPress={() => actions.showEntryMenu(entry)}
+          >
+            <Thumbnail document={document} width={width} />
+            <AppText variant="itemTitle" numberOfLines={2} style={styles.title}>
+              {document.title}
+            </AppText>
+            <IconCaption icon={DOCUMENT_ICONS[document.type]} text={describeExtent(document)} />
+            <AppText variant="caption" color="textMuted">
+              {document.lastOpenedAt && formatTimeAgo(document.lastOpenedAt)}
+            </AppText>
+            <CloudMark document={document} />
+          </Touchable>
+        );
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+  title: { marginTop: SPACING.sm, marginBottom: 2, fontSize: 16, lineHeight: 21 },
+});

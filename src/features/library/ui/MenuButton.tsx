@@ -1,0 +1,13 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { IconButton } from '../../../ui/IconButton';
+
+export function MenuButton({ subject, onPress }: { subject: string; onPress?: () => void }) {
+  return (
+    <IconButton
+      icon={Ellipsis}
+      label={`More actions for ${subject}`}
+      color="textMuted"
+      onPress={onPress}
+    />
+  );
+}

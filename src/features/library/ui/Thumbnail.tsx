@@ -1,0 +1,66 @@
+import { useIsFocused } from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
+import { useEffect, useState } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import type { DocumentRecord } from '../../../storage/schemas/document';
+import { Icon } from '../../../ui/Icon';
+import { RADIUS, useColors } from '../../../ui/theme';
+import { DOCUMENT_ICONS } from './documentIcons';
+import { useLibrary } from './LibraryContext';
+
+/** Between A4 and US Letter, so that filling the frame crops only a page's margins. */
+const HEIGHT_TO_WIDTH_RATIO = 1.36;
+
+function useThumbnailUri({
+  id,
+  type,
+  localPath,
+  needsPassword,
+}: DocumentRecord): string | undefined {
+  const { thumbnails } = useLibrary();
+  const [loaded, setLoaded] = useState({ id, uri: thumbnails.getLoadedThumbnail(id) });
+  // A covered screen renders no thumbnails, which would take the engine from the Reader.
+  const isFocused = useIsFocused();
+  const isLoaded = loaded.id === id && loaded.uri !== undefined;
+
+  useEffect(() => {
+    if (isLoaded || !isFocused) return;
+    const controller = new AbortController();
+    thumbnails.loadThumbnail({ id, type, localPath, needsPassword }, controller.signal).then(
+      (uri) => {
+        if (uri !== undefined && !controller.signal.aborted) setLoaded({ id, uri });
+      },
+      (error: unknown) => console.warn(`Loading the thumbnail of document ${id} failed`, error),
+    );
+    return () => controller.abort();
+  }, [thumbnails, isLoaded, isFocused, id, type, localPath, needsPassword]);
+
+  return isLoaded ? loaded.uri : thumbnails.getLoadedThumbnail(id);
+}
+
+/** The first page or the cover, or an icon for a document that has neither. */
+export function Thumbnail({ document, width }: { document: DocumentRecord; width: number }) {
+  const colors = useColors();
+  const uri = useThumbnailUri(document);
+  const size = { width, height: Math.round(width * HEIGHT_TO_WIDTH_RATIO) };
+  const icon = document.needsPassword ? Lock : DOCUMENT_ICONS[document.type];
+  return (
+    <View aria-hidden style={[styles.frame, size, { backgroundColor: colors.surfaceMuted }]}>
+      {uri ? (
+        <Image source={{ uri }} fadeDuration={0} style={[styles.image, size]} />
+      ) : (
+        <Icon icon={icon} size={14 + width / 6} color="textMuted" />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.sm,
+    boxShadow: '0 1px 4px rgba(20, 14, 6, 0.28)',
+  },
+  image: { borderRadius: RADIUS.sm },
+});

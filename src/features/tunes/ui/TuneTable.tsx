@@ -1,0 +1,74 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { formatCount } from '../../../core/formatting';
+import type { DocumentRecord } from '../../../storage/schemas/document';
+import type { Tune } from '../../../storage/schemas/tuneList';
+import { AppText } from '../../../ui/AppText';
+import { ListRow } from '../../../ui/ListRow';
+import { SectionHeader } from '../../../ui/SectionHeader';
+import { Row } from '../../../ui/Stack';
+import { SPACING, useScreenPadding } from '../../../ui/theme';
+import { SearchIndex } from '../../library/SearchIndex';
+import { MenuButton } from '../../library/ui/MenuButton';
+import { SearchField } from '../../library/ui/SearchField';
+import { useEntryActions } from '../../library/ui/useEntryActions';
+import { formatPageRange } from '../pageRange';
+import { getTuneKey } from '../tuneLists';
+
+interface TuneTableProps {
+  document: DocumentRecord;
+  tunes: readonly Tune[];
+  /** Shown beside the search field. */
+  buttons: ReactNode;
+}
+
+/** The tunes of one document in page order, like a table of contents. */
+export function TuneTable({ document, tunes, buttons }: TuneTableProps) {
+  const { openEntry, showEntryMenu } = useEntryActions();
+  const paddingHorizontal = useScreenPadding();
+  const [query, setQuery] = useState('');
+  const index = useMemo(() => new SearchIndex(tunes, (tune) => tune.title), [tunes]);
+  const matches = index.findItems(query);
+  return (
+    <>
+      <Row gap="md" wrap style={{ paddingHorizontal, paddingBottom: SPACING.sm }}>
+        <View style={styles.search}>
+          <SearchField placeholder="Search this book" query={query} onChange={setQuery} />
+        </View>
+        {buttons}
+      </Row>
+      <FlatList
+        data={matches}
+        keyExtractor={getTuneKey}
+        ListHeaderComponent={<SectionHeader title={formatCount(matches.length, 'tune')} />}
+        ListEmptyComponent={
+          <AppText color="textMuted">Check the spelling, or try fewer words.</AppText>
+        }
+        initialNumToRender={20}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingHorizontal, paddingBottom: SPACING.xl }}
+        renderItem={({ item: tune }) => (
+          <ListRow
+            title={tune.title}
+            titleVariant="itemTitle"
+            accessory={
+              <AppText variant="caption" color="textMuted">
+                {formatPageRange(tune)}
+              </AppText>
+            }
+            trailing={
+              <MenuButton
+                subject={tune.title}
+                onPress={() => showEntryMenu({ kind: 'tune', document, tune })}
+              />
+            }
+            onPress={() => openEntry({ kind: 'tune', document, tune })}
+          />
+        )}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ search: { flexGrow: 1, flexBasis: 280 } });

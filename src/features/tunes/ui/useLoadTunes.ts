@@ -1,0 +1,21 @@
+import { useEffect, useState } from 'react';
+import { useRuntime } from '../../../runtime/RuntimeContext';
+import { TUNE_LISTS } from '../../../storage/schemas/tuneList';
+import { useDialogs } from '../../../ui/dialogs/DialogController';
+
+/** Loads the tunes of one document, or of all, after mounting. Returns `true` until that ends. */
+export function useLoadTunes(documentId?: string): boolean {
+  const { database } = useRuntime();
+  const dialogs = useDialogs();
+  const [isLoading, setIsLoading] = useState(true);
+
+  useEffect(() => {
+    const loading = database.loadCollection(TUNE_LISTS, documentId);
+    dialogs.reportFailure(
+      'The tunes could not be loaded.',
+      loading.finally(() => setIsLoading(false)),
+    );
+  }, [database, dialogs, documentId]);
+
+  return isLoading;
+}
