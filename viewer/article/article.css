@@ -83,7 +83,7 @@ article table {
   margin: 1.2em 0;
   overflow-x: auto;
   border-collapse: collapse;
-  font: 16px / 1.45 var(--sans);
+  font: 0.85em / 1.45 var(--sans);
 }
 
 article :is(td, th) {
@@ -93,7 +93,28 @@ article :is(td, th) {
   vertical-align: top;
 }
 
-article :is(pre, code, .preformatted) {
+/* A table that holds tables lays out the page, and its columns would not fit side by side. */
+article table:has(table),
+article table:has(table) > * > tr > td {
+  display: block;
+  padding: 0;
+  border: 0;
+  font: inherit;
+}
+
+article :is(td, th) p {
+  margin: 0.2em 0;
+}
+
+article dt img {
+  max-width: 2em;
+}
+
+article dt > * {
+  margin-inline-end: 0.4em;
+}
+
+article :is(pre, code) {
   font-family: ui-monospace, Menlo, 'DejaVu Sans Mono', monospace;
 }
 
@@ -102,14 +123,14 @@ article code {
 }
 
 /* Never wrapped, so that whatever the text aligns stays aligned. */
-article :is(pre, .preformatted) {
+article pre {
   overflow: auto hidden;
   font-size: 0.8em;
   line-height: 1.45;
   white-space: pre;
 }
 
-article :is(pre, .preformatted) * {
+article pre * {
   font-size: inherit;
 }
 

@@ -40,8 +40,8 @@ export function createArticleView(article: Article, pageScroller: Element): Read
   });
 
   const measureOffsets = (): OffsetPair[] =>
-    sourceBlocks.map(([block, source]) => ({
-      article: getContentOffset(scroller, block),
+    sourceBlocks.map(({ element, source }) => ({
+      article: getContentOffset(scroller, element),
       page: getContentOffset(pageScroller, source),
     }));
 
