@@ -10,6 +10,7 @@ export async function bundleServer(outputDirectory: string): Promise<void> {
     outdir: outputDirectory,
     outExtension: { '.js': '.mjs' },
     bundle: true,
+    sourcemap: true,
     packages: 'external',
     platform: 'node',
     format: 'esm',

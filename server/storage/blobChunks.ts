@@ -38,7 +38,7 @@ async function* splitIntoChunks(content: AsyncIterable<Buffer>): AsyncGenerator<
 
 /** Each row is a statement of its own, so a slow client never holds a database connection. */
 export async function writeChunks(
-  sql: Sql,
+  sql: Pick<Sql, 'queryRows'>,
   blobId: string,
   content: AsyncIterable<Buffer>,
 ): Promise<StoredBlob> {

@@ -1,0 +1,6 @@
+module.exports = {
+  displayName: 'server',
+  rootDir: '../..',
+  roots: ['<rootDir>/server', '<rootDir>/test/server'],
+  testMatch: ['**/*.test.ts'],
+};
