@@ -1,4 +1,24 @@
 import { createBrowserServices } from '../src/adapters/browser/createBrowserServices';
+import { createWebServices } from '../src/adapters/browser/web/createWebServices';
+import type { CloudConnection } from '../src/ports/CloudStore';
+import type { Services } from '../src/runtime/Services';
 import { mountApp } from '../web/mountApp';
+import type { DevelopmentBackend } from './cloudPlugin';
+import { FOLDER_LIBRARY_ID, FolderCloudStore } from './FolderCloudStore';
 
-mountApp(createBrowserServices());
+declare const DEVELOPMENT_BACKEND: DevelopmentBackend | null;
+
+function createCloudConnection({ fileStore, createCloudStore }: Services): CloudConnection {
+  if (!DEVELOPMENT_BACKEND) {
+    return { store: new FolderCloudStore(fileStore), libraryId: FOLDER_LIBRARY_ID };
+  }
+  const { path, libraryId, libraryKey } = DEVELOPMENT_BACKEND;
+  return { store: createCloudStore({ baseUrl: location.origin + path, libraryKey }), libraryId };
+}
+
+const services = createBrowserServices();
+mountApp({
+  ...services,
+  ...createWebServices(location.origin),
+  defaultCloudConnection: createCloudConnection(services),
+});

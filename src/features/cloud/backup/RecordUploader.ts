@@ -1,0 +1,93 @@
+import type { RecordPart } from '../../../../protocol/api/backups';
+import { CloudError } from '../../../core/CloudError';
+import type { ProgressOptions } from '../../../ports/FileStore';
+import type { CollectionDefinition, StoredRecord } from '../../../storage/collectionDefinition';
+import type { RecordWrite } from '../../../storage/WriteBatch';
+import type { CloudDependencies } from '../CloudDependencies';
+import { runWithTemporaryFile } from '../temporaryFiles';
+import { BACKUP_COLLECTIONS } from './backupCollections';
+import { groupRecordIds, writeRecordPart } from './recordParts';
+
+interface RecordGroup {
+  definition: CollectionDefinition<StoredRecord>;
+  ids: string[];
+  /** Changes when a record of the group is written, or the group gains or loses one. */
+  version: string;
+}
+
+function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+/**
+ * Uploads the library's records as many small parts. A part is read again only after one of its
+ * records has changed, and no step is long enough to delay a page turn.
+ */
+export class RecordUploader {
+  /** By `COLLECTION/ID`, since this object was created. */
+  private readonly writeCounts = new Map<string, number>();
+  private hashesByVersion = new Map<string, string>();
+
+  constructor(private readonly dependencies: CloudDependencies) {}
+
+  /** Must be called for every write to a backed-up collection. */
+  recordWrite({ definition, id }: RecordWrite): void {
+    const key = `${definition.name}/${id}`;
+    this.writeCounts.set(key, (this.writeCounts.get(key) ?? 0) + 1);
+  }
+
+  /** Parts whose hash is in `storedHashes` are not uploaded. */
+  async uploadRecords(
+    storedHashes: ReadonlySet<string>,
+    { signal, onProgress }: Required<ProgressOptions>,
+  ): Promise<RecordPart[]> {
+    const groups = await this.groupRecords();
+    const hashesByVersion = new Map<string, string>();
+    const parts: RecordPart[] = [];
+    for (const group of groups) {
+      let sha256 = this.hashesByVersion.get(group.version);
+      if (sha256 === undefined || !storedHashes.has(sha256)) {
+        if (signal.aborted) throw new CloudError('cancelled');
+        onProgress(parts.length / groups.length);
+        sha256 = await this.uploadGroup(group, storedHashes, signal);
+      }
+      hashesByVersion.set(group.version, sha256);
+      parts.push({ collection: group.definition.name, sha256 });
+    }
+    this.hashesByVersion = hashesByVersion;
+    return parts;
+  }
+
+  private async groupRecords(): Promise<RecordGroup[]> {
+    const groups: RecordGroup[] = [];
+    for (const { definition, recordsPerPart } of BACKUP_COLLECTIONS) {
+      const allIds = this.dependencies.database.listIds(definition);
+      for (const ids of groupRecordIds(allIds, recordsPerPart)) {
+        const keys = ids.map((id) => `${definition.name}/${id}`);
+        const writeCount = keys.reduce((sum, key) => sum + (this.writeCounts.get(key) ?? 0), 0);
+        groups.push({ definition, ids, version: [definition.name, writeCount, ...ids].join() });
+      }
+      if (allIds.length > recordsPerPart) await yieldToEventLoop();
+    }
+    return groups;
+  }
+
+  private async uploadGroup(
+    { definition, ids }: RecordGroup,
+    storedHashes: ReadonlySet<string>,
+    signal: AbortSignal,
+  ): Promise<string> {
+    const { database, fileStore, store } = this.dependencies;
+    const envelopes = await database.readEnvelopes(definition, ids);
+    return runWithTemporaryFile(fileStore, async (path) => {
+      await writeRecordPart(
+        fileStore,
+        path,
+        ids.map((id) => [id, envelopes.get(id) ?? '']),
+      );
+      const sha256 = await fileStore.hashFile(path);
+      if (!storedHashes.has(sha256)) await store.uploadBlob({ path, sha256 }, { signal });
+      return sha256;
+    });
+  }
+}

@@ -1,0 +1,61 @@
+import type { CloudFile } from '../../../protocol/api/files';
+import type { TransferRequest } from '../../storage/schemas/cloud';
+import type { DocumentRecord } from '../../storage/schemas/document';
+import { sortByTitle } from '../library/searchText';
+import { getCloudCopyStatus, getFileName, isFileDocument, type FileDocument } from './cloudCopies';
+
+/** A file that is on this device, in the cloud, or both. */
+export interface CloudEntry extends Omit<TransferRequest, 'kind'> {
+  title: string;
+  sizeBytes: number;
+  /** `recordOnly` is a document of the Library whose file has not been downloaded. */
+  deviceStatus: 'present' | 'recordOnly' | 'none';
+  cloudStatus: ReturnType<typeof getCloudCopyStatus>;
+}
+
+function createDocumentEntry(document: FileDocument, libraryId: string): CloudEntry {
+  const { title, sha256, sizeBytes } = document;
+  const cloudStatus = getCloudCopyStatus(document, libraryId);
+  return {
+    title,
+    sha256,
+    sizeBytes,
+    fileName: getFileName(document),
+    fileId: cloudStatus === 'none' ? null : document.cloudFileId,
+    deviceStatus: document.localPath === null ? 'recordOnly' : 'present',
+    cloudStatus,
+  };
+}
+
+function createFileEntry({ id, name, sha256, sizeBytes }: CloudFile): CloudEntry {
+  return {
+    title: name.replace(/\.(pdf|epub)$/i, ''),
+    sha256,
+    sizeBytes,
+    fileName: name,
+    fileId: id,
+    deviceStatus: 'none',
+    cloudStatus: 'present',
+  };
+}
+
+/** Joins the Library's documents and the cloud's files by hash, and sorts them by title. */
+export function listCloudEntries(
+  documents: readonly DocumentRecord[],
+  files: CloudFile[],
+  libraryId: string,
+): CloudEntry[] {
+  const entries = new Map(files.map((file) => [file.sha256, createFileEntry(file)]));
+  for (const document of documents.filter(isFileDocument)) {
+    entries.set(document.sha256, createDocumentEntry(document, libraryId));
+  }
+  return sortByTitle([...entries.values()], (entry) => entry.title);
+}
+
+export function describeEntryLocation({ deviceStatus, cloudStatus }: CloudEntry): string {
+  if (cloudStatus === 'missing') return 'cloud copy missing';
+  if (deviceStatus === 'present') {
+    return cloudStatus === 'present' ? 'In the cloud and on this device' : 'Only on this device';
+  }
+  return cloudStatus === 'present' ? 'Only in the cloud' : 'Not on this device';
+}

@@ -1,0 +1,49 @@
+import type { RecordPart } from '../../../../protocol/api/backups';
+import { UserFacingError } from '../../../core/errors';
+import type { ProgressOptions } from '../../../ports/FileStore';
+import { Collection } from '../../../storage/Collection';
+import type { CollectionDefinition, StoredRecord } from '../../../storage/collectionDefinition';
+import { decodeEnvelope } from '../../../storage/envelope';
+import { findBackupCollection } from '../backup/backupCollections';
+import { readRecordPart } from '../backup/recordParts';
+import type { CloudDependencies } from '../CloudDependencies';
+import { checkFileHash, runWithTemporaryFile } from '../temporaryFiles';
+
+const NEWER_BACKUP_MESSAGE =
+  'This backup was made by a newer version of the app. Update the app, then restore it.';
+
+/** The records and tombstones of one backup, validated and migrated to the current format. */
+export class BackupRecords {
+  corruptCount = 0;
+  private readonly collections = new Map<string, Collection<StoredRecord>>();
+
+  getCollection<Value extends StoredRecord>({ name }: CollectionDefinition<Value>) {
+    if (!this.collections.has(name)) this.collections.set(name, new Collection());
+    return this.collections.get(name) as Collection<Value>;
+  }
+}
+
+export async function downloadRecords(
+  { store, fileStore }: CloudDependencies,
+  parts: RecordPart[],
+  { signal, onProgress }: ProgressOptions,
+): Promise<BackupRecords> {
+  const records = new BackupRecords();
+  for (const [partIndex, { collection, sha256 }] of parts.entries()) {
+    const definition = findBackupCollection(collection)?.definition;
+    if (!definition) throw new UserFacingError(NEWER_BACKUP_MESSAGE);
+    const entries = await runWithTemporaryFile(fileStore, async (path) => {
+      await store.downloadBlob(sha256, path, { signal });
+      await checkFileHash(fileStore, path, sha256);
+      return readRecordPart(fileStore, path);
+    });
+    for (const [id, json] of entries) {
+      const entry = decodeEnvelope(definition, json);
+      if (entry.status === 'newerFormat') throw new UserFacingError(NEWER_BACKUP_MESSAGE);
+      if (entry.status === 'corrupt') records.corruptCount += 1;
+      records.getCollection(definition).setEntry(id, entry);
+    }
+    onProgress?.((partIndex + 1) / parts.length);
+  }
+  return records;
+}

@@ -1,0 +1,51 @@
+import { CloudError } from '../../../core/CloudError';
+import type { ProgressOptions } from '../../../ports/FileStore';
+import type { TransferRequest } from '../../../storage/schemas/cloud';
+import { hasLocalFile } from '../../library/import/importFile';
+import { BACKUP_COLLECTIONS } from '../backup/backupCollections';
+import { createTransferRequest, listFileDocuments } from '../cloudCopies';
+import type { CloudSession } from '../cloudSession';
+import { downloadRecords } from './downloadRecords';
+import { mergeRecords, type MergeSummary } from './mergeRecords';
+
+export interface RestoreSummary extends MergeSummary {
+  corruptCount: number;
+  downloadCount: number;
+}
+
+async function listRequiredDownloads(
+  { database, fileStore, libraryId }: CloudSession,
+  pinnedHashes: Set<string>,
+): Promise<TransferRequest[]> {
+  const requests: TransferRequest[] = [];
+  for (const document of listFileDocuments(database)) {
+    if (pinnedHashes.has(document.sha256) && !(await hasLocalFile(fileStore, document))) {
+      requests.push(createTransferRequest('download', document, libraryId));
+    }
+  }
+  return requests;
+}
+
+/**
+ * Merges all records in one transaction, and then queues the files, so that the library is usable
+ * at once and the downloads survive a restart. Restoring the same backup again changes nothing.
+ */
+export async function restoreBackup(
+  session: CloudSession,
+  backupId: string,
+  { includesDeleted, ...options }: ProgressOptions & { includesDeleted: boolean },
+): Promise<RestoreSummary> {
+  const { database, store, backups, queue } = session;
+  const manifest = await store.getBackup(backupId, options);
+  const backup = await downloadRecords(session, manifest.recordParts, options);
+  for (const { definition } of BACKUP_COLLECTIONS) await database.loadCollection(definition);
+  if (options.signal?.aborted) throw new CloudError('cancelled');
+
+  const isOwnBackup = manifest.deviceId === backups.getSettings().deviceId;
+  const summary = await database.commitBatch((batch) =>
+    mergeRecords({ database, backup, batch, isOwnBackup, includesDeleted }),
+  );
+  const downloads = await listRequiredDownloads(session, new Set(manifest.fileHashes));
+  await queue.enqueueTransfers(downloads);
+  return { ...summary, corruptCount: backup.corruptCount, downloadCount: downloads.length };
+}

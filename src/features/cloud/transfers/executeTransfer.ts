@@ -1,0 +1,117 @@
+import { isCloudError } from '../../../core/CloudError';
+import { UserFacingError } from '../../../core/errors';
+import type { ProgressOptions } from '../../../ports/FileStore';
+import { getDocumentPath } from '../../../storage/filePaths';
+import type { TransferRequest } from '../../../storage/schemas/cloud';
+import {
+  createCloudCopyFields,
+  getFileName,
+  listFileDocuments,
+  NO_CLOUD_COPY,
+  updateFileLocation,
+  type FileDocument,
+} from '../cloudCopies';
+import type { CloudDependencies } from '../CloudDependencies';
+import { checkFileHash, runWithTemporaryFile } from '../temporaryFiles';
+import { hasLocalFile } from '../../library/import/importFile';
+
+export class LocalFileError extends UserFacingError {
+  override readonly name = 'LocalFileError';
+
+  constructor() {
+    super('The file on this device is missing or damaged. Import it again.');
+  }
+}
+
+export async function uploadDocumentFile(
+  { database, fileStore, store, libraryId }: CloudDependencies,
+  document: FileDocument,
+  options: ProgressOptions,
+): Promise<void> {
+  const { localPath: path, sha256 } = document;
+  if (!path || !(await hasLocalFile(fileStore, document))) throw new LocalFileError();
+  try {
+    const fileId = await store.upload({ path, sha256, name: getFileName(document) }, options);
+    await updateFileLocation(database, sha256, createCloudCopyFields(libraryId, fileId));
+  } catch (error) {
+    const isDamaged =
+      isCloudError(error, 'checksumMismatch') && (await fileStore.hashFile(path)) !== sha256;
+    throw isDamaged ? new LocalFileError() : error;
+  }
+}
+
+async function downloadContent(
+  { database, store }: CloudDependencies,
+  { fileId, sha256 }: TransferRequest,
+  path: string,
+  options: ProgressOptions,
+): Promise<void> {
+  if (fileId === null) return store.downloadBlob(sha256, path, options);
+  try {
+    await store.download(fileId, path, options);
+  } catch (error) {
+    if (!isCloudError(error, 'fileNotFound')) throw error;
+    await updateFileLocation(database, sha256, { isCloudCopyMissing: true });
+    // A backup may still pin the content.
+    await store.downloadBlob(sha256, path, options);
+  }
+}
+
+/** Passes the temporary file to `storeFile` only if it has the expected hash. */
+function downloadFile(
+  dependencies: CloudDependencies,
+  request: TransferRequest,
+  options: ProgressOptions,
+  storeFile: (temporaryPath: string) => Promise<void>,
+): Promise<void> {
+  return runWithTemporaryFile(dependencies.fileStore, async (path) => {
+    await downloadContent(dependencies, request, path, options);
+    await checkFileHash(dependencies.fileStore, path, request.sha256);
+    await storeFile(path);
+  });
+}
+
+async function removeFile(
+  { database, store }: CloudDependencies,
+  { fileId, sha256 }: TransferRequest,
+): Promise<void> {
+  try {
+    if (fileId !== null) await store.remove(fileId);
+  } catch (error) {
+    // The response to an earlier attempt may have been lost.
+    if (!isCloudError(error, 'fileNotFound')) throw error;
+  }
+  await updateFileLocation(database, sha256, NO_CLOUD_COPY);
+}
+
+/** Every transfer is idempotent. One whose document has been deleted since does nothing. */
+export async function executeTransfer(
+  dependencies: CloudDependencies,
+  request: TransferRequest,
+  options: ProgressOptions,
+): Promise<void> {
+  const { database, fileStore, libraryId, importFile } = dependencies;
+  const { sha256, fileId, fileName } = request;
+  const document = listFileDocuments(database).find((candidate) => candidate.sha256 === sha256);
+  switch (request.kind) {
+    case 'upload':
+      if (!document) return;
+      return uploadDocumentFile(dependencies, document, options);
+    case 'download':
+      if (!document) return;
+      return downloadFile(dependencies, request, options, async (path) => {
+        const localPath = getDocumentPath(document.id, document.type);
+        await fileStore.moveFile(path, localPath);
+        await updateFileLocation(database, sha256, { localPath });
+      });
+    case 'import':
+      return downloadFile(dependencies, request, options, async (path) => {
+        const handle = await fileStore.getFileHandle(path);
+        await importFile({ name: fileName, sizeBytes: null, handle }, options.signal);
+        if (fileId === null) return;
+        await updateFileLocation(database, sha256, createCloudCopyFields(libraryId, fileId));
+      });
+    case 'remove':
+      return removeFile(dependencies, request);
+  }
+}

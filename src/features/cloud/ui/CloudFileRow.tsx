@@ -1,0 +1,132 @@
+import Trash from 'lucide-react-native/icons/trash';
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet } from 'react-native';
+import type { TransferRequest } from '../../../storage/schemas/cloud';
+import { AppText } from '../../../ui/AppText';
+import { Button } from '../../../ui/Button';
+import { useDialogs, type DialogController } from '../../../ui/dialogs/DialogController';
+import { IconButton } from '../../../ui/IconButton';
+import { Column, Row } from '../../../ui/Stack';
+import { SPACING, useColors, type ColorName } from '../../../ui/theme';
+import { describeEntryLocation, type CloudEntry } from '../cloudEntries';
+import { formatByteSize } from '../formatting';
+import type { Transfer, TransferQueue } from '../transfers/TransferQueue';
+import { ACTIVITY_LABELS, TransferProgress } from './TransferProgress';
+
+type TransferKind = TransferRequest['kind'];
+
+const FAILURE_SUMMARIES: Record<TransferKind, string> = {
+  upload: 'Not uploaded.',
+  download: 'Not downloaded.',
+  import: 'Not downloaded.',
+  remove: 'Not removed.',
+};
+
+function describeStatus(entry: CloudEntry, transfer?: Transfer): [text: string, color: ColorName] {
+  const size = formatByteSize(entry.sizeBytes);
+  if (!transfer) {
+    const color = entry.cloudStatus === 'missing' ? 'warning' : 'textMuted';
+    return [`${size} · ${describeEntryLocation(entry)}`, color];
+  }
+  const { status, request, cause } = transfer;
+  if (status === 'queued') return [`${size} · Queued`, 'textMuted'];
+  if (status === 'running') return [`${size} · ${ACTIVITY_LABELS[request.kind]}…`, 'textMuted'];
+  const text = `${FAILURE_SUMMARIES[request.kind]} ${cause}`;
+  return [text, status === 'waiting' ? 'warning' : 'danger'];
+}
+
+function confirmRemoval(dialogs: DialogController, { title, deviceStatus }: CloudEntry) {
+  return dialogs.askForConfirmation({
+    title: `Remove “${title}” from the cloud?`,
+    message:
+      deviceStatus === 'present'
+        ? 'It stays on this device, and in the backups that include it.'
+        : 'This may be the only copy: the file is not on this device. Unless a backup includes it, it will be lost for good.',
+    confirmLabel: 'Remove',
+    isDestructive: true,
+  });
+}
+
+interface CloudFileRowProps {
+  entry: CloudEntry;
+  transfer: Transfer | undefined;
+  queue: TransferQueue;
+}
+
+export function CloudFileRow({ entry, transfer, queue }: CloudFileRowProps) {
+  const { title, sha256, fileName, fileId } = entry;
+  const colors = useColors();
+  const dialogs = useDialogs();
+  const [statusText, statusColor] = describeStatus(entry, transfer);
+
+  async function startTransfer(kind: TransferKind) {
+    if (kind === 'remove' && !(await confirmRemoval(dialogs, entry))) return;
+    const queueing = queue.enqueueTransfers([{ kind, sha256, fileName, fileId }]);
+    dialogs.reportFailure(FAILURE_SUMMARIES[kind], queueing);
+  }
+
+  function renderAction(kind: TransferKind, label: string) {
+    return (
+      <Button
+        variant="plain"
+        label={label}
+        aria-label={`${label} ${title}`}
+        onPress={() => void startTransfer(kind)}
+        style={styles.action}
+      />
+    );
+  }
+
+  function renderTransferActions({ status, request }: Transfer) {
+    const cancelTransfer = () =>
+      dialogs.reportFailure('It was not cancelled.', queue.cancelTransfers([sha256]));
+    return (
+      <>
+        {(status === 'waiting' || status === 'refused') && renderAction(request.kind, 'Retry')}
+        <IconButton icon={X} label={`Cancel ${title}`} color="textMuted" onPress={cancelTransfer} />
+      </>
+    );
+  }
+
+  function renderIdleActions({ deviceStatus, cloudStatus }: CloudEntry) {
+    const isInCloud = cloudStatus === 'present';
+    return (
+      <>
+        {deviceStatus === 'present' && !isInCloud && renderAction('upload', 'Upload')}
+        {deviceStatus === 'none' && renderAction('import', 'Download')}
+        {/* Even without a cloud copy, a backup may have the file. */}
+        {deviceStatus === 'recordOnly' && renderAction('download', 'Download')}
+        {isInCloud && (
+          <IconButton
+            icon={Trash}
+            label={`Remove ${title} from the cloud`}
+            color="textMuted"
+            onPress={() => void startTransfer('remove')}
+          />
+        )}
+      </>
+    );
+  }
+
+  return (
+    <Row gap="xs" style={[styles.row, { borderColor: colors.divider }]}>
+      <Column fill gap="xs">
+        <Column>
+          <AppText variant="itemTitle" numberOfLines={2}>
+            {title}
+          </AppText>
+          <AppText variant="caption" color={statusColor}>
+            {statusText}
+          </AppText>
+        </Column>
+        {transfer?.status === 'running' && <TransferProgress transfer={transfer} />}
+      </Column>
+      {transfer ? renderTransferActions(transfer) : renderIdleActions(entry)}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 64, paddingVertical: SPACING.sm, borderTopWidth: StyleSheet.hairlineWidth },
+  action: { paddingHorizontal: SPACING.sm },
+});
