@@ -1,5 +1,6 @@
 #!/bin/bash
 # An Xcode build phase: builds the viewer page and copies it into the app bundle.
+# It precedes the JavaScript bundle, which imports a script that buildAssets.mts generates.
 set -euo pipefail
 
 cd "$SRCROOT/.."
