@@ -1,4 +1,5 @@
 import { createBrowserServices } from '../../../src/adapters/browser/createBrowserServices';
+import { createWebServices } from '../../../src/adapters/browser/web/createWebServices';
 import { mountApp } from '../../../web/mountApp';
 import { ScriptedFaceTracker } from '../../faces/ScriptedFaceTracker';
 import type { StandIns } from './standIns';
@@ -8,6 +9,7 @@ window.standIns = standIns;
 
 mountApp({
   ...createBrowserServices(),
+  ...createWebServices(location.origin),
   faceTracker: standIns.faceTracker,
   haptics: { playTick: () => standIns.hapticTickCount++ },
 });

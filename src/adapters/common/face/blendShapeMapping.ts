@@ -1,4 +1,5 @@
-import type { Face } from '../../../ports/FaceTracker';
+import type { Face, FaceMeasurements } from '../../../ports/FaceTracker';
+import { createSchematicOutline } from './schematicOutline';
 import { convertToDegrees, getDirection, getDotProduct, type Vector } from './vectors';
 
 /** ARKit's output for one tracked face. */
@@ -12,30 +13,43 @@ export interface FaceAnchor {
   transform: readonly number[];
 }
 
+/** The coefficients of each full expression. */
+const FULL_COEFFICIENT = { squeeze: 0.4, mouthOpening: 0.7, mouthOffset: 0.7, browRaise: 0.7 };
+const FACE_WIDTH_M = 0.15;
+const MAX_DISTANCE_M = 2;
+
+/**
+ * ARKit tracks the face as the mirrored front camera shows it. Contrary to Apple's reference, apps
+ * report that `eyeBlinkLeft` is therefore the user's right eye, and +x of the view their right.
+ * Recordings show `mouthLeft` rising with `eyeBlinkRight`, so the mouth's shapes need no exchange.
+ */
 export function measureFaceAnchor({ blendShapes, transform }: FaceAnchor): Face {
   const getShape = (name: string) => blendShapes[name] ?? 0;
   const getColumn = (index: number): Vector => {
     const [x = NaN, y = NaN, z = NaN] = transform.slice(index * 4);
     return [x, y, z];
   };
-  const position = getColumn(3);
-  const distance = Math.hypot(...position);
-  const toCamera = getDirection(position, [0, 0, 0]);
-  return {
+  const [rightward, upward, position] = [getColumn(0), getColumn(1), getColumn(3)];
+  const distanceM = Math.hypot(...position);
+  const towardsCamera = getDirection(position, [0, 0, 0]);
+  const browRaise = (getShape('browOuterUpLeft') + getShape('browOuterUpRight')) / 2;
+
+  const measurements: FaceMeasurements = {
     leftEyeOpening: 1 - getShape('eyeBlinkRight'),
     rightEyeOpening: 1 - getShape('eyeBlinkLeft'),
-    leftSqueeze: getShape('cheekSquintRight') / 0.5,
-    rightSqueeze: getShape('cheekSquintLeft') / 0.5,
-    mouthOpening: (getShape('jawOpen') - getShape('mouthClose')) / 0.7,
-    mouthOffset: (getShape('mouthRight') - getShape('mouthLeft')) / 0.7,
-    browRaise: getShape('browInnerUp') / 0.7,
-    yawDeg: convertToDegrees(Math.asin(getDotProduct(getColumn(0), toCamera))),
-    pitchDeg: convertToDegrees(Math.asin(getDotProduct(getColumn(1), toCamera))),
-    rollDeg: convertToDegrees(Math.atan2(getColumn(0)[1], getColumn(1)[1])),
-    centerX: 0.5 + position[0] / distance,
-    centerY: 0.5 - position[1] / distance,
-    width: 0.15 / distance,
-    isTooFar: distance > 1.5,
-    outline: [],
+    leftSqueeze: getShape('cheekSquintRight') / FULL_COEFFICIENT.squeeze,
+    rightSqueeze: getShape('cheekSquintLeft') / FULL_COEFFICIENT.squeeze,
+    mouthOpening: (getShape('jawOpen') - getShape('mouthClose')) / FULL_COEFFICIENT.mouthOpening,
+    mouthOffset: (getShape('mouthRight') - getShape('mouthLeft')) / FULL_COEFFICIENT.mouthOffset,
+    browRaise: browRaise / FULL_COEFFICIENT.browRaise,
+    yawDeg: -convertToDegrees(Math.asin(getDotProduct(rightward, towardsCamera))),
+    pitchDeg: convertToDegrees(Math.asin(getDotProduct(upward, towardsCamera))),
+    rollDeg: convertToDegrees(Math.atan2(upward[0], upward[1])),
+    // The camera's field of view is about as wide as the distance to the face.
+    centerX: 0.5 - position[0] / distanceM,
+    centerY: 0.5 - position[1] / distanceM,
+    width: FACE_WIDTH_M / distanceM,
   };
+  const outline = createSchematicOutline(measurements);
+  return { ...measurements, isTooFar: distanceM > MAX_DISTANCE_M, outline };
 }

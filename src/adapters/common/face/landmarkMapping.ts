@@ -1,6 +1,8 @@
 import type { Face } from '../../../ports/FaceTracker';
+import { LEFT_SIDE, MIDLINE, RIGHT_SIDE, type FaceSide } from './landmarkIndexes';
 import {
   convertToDegrees,
+  getCentroid,
   getDirection,
   getDistance,
   getDotProduct,
@@ -14,34 +16,61 @@ export interface FaceLandmarks {
   coordinates: ArrayLike<number>;
   frameWidth: number;
   frameHeight: number;
+  /** The model saw a mirror image, so the indexes of its left side lie on the face's right. */
+  areSidesExchanged?: boolean;
 }
 
-export function measureLandmarks({ coordinates, frameWidth, frameHeight }: FaceLandmarks): Face {
-  const getPoint = (index: number): Vector => [
-    (coordinates[index * 3] ?? NaN) * frameWidth,
-    (coordinates[index * 3 + 1] ?? NaN) * frameHeight,
-    (coordinates[index * 3 + 2] ?? NaN) * frameWidth,
-  ];
-  const measure = (first: number, second: number) => getDistance(getPoint(first), getPoint(second));
-  const leftward = getDirection(getPoint(33), getPoint(263));
-  const eyeSpan = measure(33, 263);
+/** The height of a typical open eye over its width. */
+const OPEN_EYE_RATIO = 0.29;
+/** How far each full expression moves the face, as fractions of its width. */
+const FULL_MOVEMENT = { squeeze: 0.1, mouthOpening: 0.25, mouthOffset: 0.06, browRaise: 0.045 };
+/** In a narrower face, an eye's opening is less than 3 px. */
+const MIN_FACE_WIDTH_PX = 50;
+
+export function measureLandmarks(landmarks: FaceLandmarks): Face {
+  const { coordinates, frameWidth, frameHeight, areSidesExchanged } = landmarks;
+  const [left, right] = areSidesExchanged ? [RIGHT_SIDE, LEFT_SIDE] : [LEFT_SIDE, RIGHT_SIDE];
   const frameSize = Math.max(frameWidth, frameHeight);
+  const getPoint = (index: number): Vector => [
+    ((coordinates[index * 3] ?? NaN) * frameWidth) / frameSize,
+    ((coordinates[index * 3 + 1] ?? NaN) * frameHeight) / frameSize,
+    ((coordinates[index * 3 + 2] ?? NaN) * frameWidth) / frameSize,
+  ];
+  const getCenter = (...indexes: number[]) => getCentroid(indexes.map(getPoint));
+
+  // Distances are taken in 3D and relative to the face, so they change little with pose or range.
+  const width = getDistance(getCenter(...left.temple), getCenter(...right.temple));
+  const rightward = getDirection(getCenter(...left.temple), getCenter(...right.temple));
+  const downward = getDirection(getPoint(MIDLINE.forehead), getPoint(MIDLINE.chin));
+  const measure = (first: number[], second: number[]) =>
+    getDistance(getCenter(...first), getCenter(...second)) / width;
+  const measureEye = ({ upperLid, lowerLid, innerEyeCorner, outerEyeCorner }: FaceSide) =>
+    measure(upperLid, lowerLid) / measure([innerEyeCorner], [outerEyeCorner]) / OPEN_EYE_RATIO;
+  const measureSqueeze = ({ brow, mouthCorner }: FaceSide) =>
+    -measure(brow, [mouthCorner]) / FULL_MOVEMENT.squeeze;
+  const measureBrow = ({ brow, innerEyeCorner, outerEyeCorner }: FaceSide) =>
+    measure(brow, [innerEyeCorner, outerEyeCorner]) / FULL_MOVEMENT.browRaise;
+
+  const center = getCenter(...MIDLINE.noseBridge, left.innerEyeCorner, right.innerEyeCorner);
+  const mouthCenter = getCenter(...MIDLINE.lips, left.mouthCorner, right.mouthCorner);
+  const mouthOffset = getDotProduct(subtractVectors(mouthCenter, center), rightward) / width;
   return {
-    leftEyeOpening: measure(386, 374) / measure(263, 362) / 0.28,
-    rightEyeOpening: measure(159, 145) / measure(33, 133) / 0.28,
-    leftSqueeze: -measure(334, 291) / eyeSpan / 0.1,
-    rightSqueeze: -measure(105, 61) / eyeSpan / 0.1,
-    mouthOpening: measure(13, 14) / eyeSpan / 0.4,
-    mouthOffset:
-      getDotProduct(subtractVectors(getPoint(168), getPoint(13)), leftward) / eyeSpan / 0.1,
-    browRaise: (measure(105, 33) + measure(334, 263)) / eyeSpan / 0.1,
-    yawDeg: convertToDegrees(Math.asin(-leftward[2])),
-    pitchDeg: convertToDegrees(Math.asin(getDirection(getPoint(10), getPoint(152))[2])),
-    rollDeg: convertToDegrees(Math.atan2(-leftward[1], leftward[0])),
-    centerX: getPoint(6)[0] / frameSize,
-    centerY: getPoint(6)[1] / frameSize,
-    width: measure(234, 454) / frameSize,
-    isTooFar: measure(234, 454) < 50,
-    outline: [],
+    leftEyeOpening: measureEye(left),
+    rightEyeOpening: measureEye(right),
+    leftSqueeze: measureSqueeze(left),
+    rightSqueeze: measureSqueeze(right),
+    mouthOpening: measure([MIDLINE.upperLip], [MIDLINE.lowerLip]) / FULL_MOVEMENT.mouthOpening,
+    mouthOffset: mouthOffset / FULL_MOVEMENT.mouthOffset,
+    browRaise: (measureBrow(left) + measureBrow(right)) / 2,
+    yawDeg: convertToDegrees(Math.asin(rightward[2])),
+    pitchDeg: convertToDegrees(Math.asin(downward[2])),
+    rollDeg: convertToDegrees(Math.atan2(rightward[1], -rightward[0])),
+    centerX: center[0],
+    centerY: center[1],
+    width,
+    isTooFar: width * frameSize < MIN_FACE_WIDTH_PX,
+    outline: [...left.contours, ...right.contours].map((contour) =>
+      contour.map(getPoint).map(([x, y]) => [x, y]),
+    ),
   };
 }

@@ -22,3 +22,9 @@ export function getDirection(start: Vector, end: Vector): Vector {
 export function convertToDegrees(radians: number): number {
   return (radians * 180) / Math.PI;
 }
+
+export function getCentroid(points: Vector[]): Vector {
+  const getMean = (axis: 0 | 1 | 2) =>
+    points.reduce((sum, point) => sum + point[axis], 0) / points.length;
+  return [getMean(0), getMean(1), getMean(2)];
+}

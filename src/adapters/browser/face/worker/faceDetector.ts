@@ -13,8 +13,9 @@ function locateFace(
   points: NormalizedLandmarkList,
   region: Region,
   frame: FrameSize,
+  isMirrored: boolean,
 ): DetectedFace {
-  const xs = points.map(({ x }) => region.centerX + (x - 0.5) * region.size);
+  const xs = points.map(({ x }) => region.centerX + (isMirrored ? 0.5 - x : x - 0.5) * region.size);
   const ys = points.map(({ y }) => region.centerY + (y - 0.5) * region.size);
   const coordinates = new Float32Array(points.length * 3);
   xs.forEach((x, index) => (coordinates[index * 3] = x / frame.width));
@@ -29,23 +30,37 @@ function locateFace(
       centerY: (top + bottom) / 2,
       size: Math.max(right - left, bottom - top),
     },
-    landmarks: { coordinates, frameWidth: frame.width, frameHeight: frame.height },
+    landmarks: {
+      coordinates,
+      frameWidth: frame.width,
+      frameHeight: frame.height,
+      areSidesExchanged: isMirrored,
+    },
   };
 }
 
-/** Runs `model` on regions that are scaled to `inputSize` pixels, on which its cost depends. */
+interface DetectorOptions {
+  modelOptions: Options;
+  /** Regions are scaled to this many pixels. The model's cost grows with it. */
+  inputSize: number;
+  /** The model sees the mirror image. The coordinates are still those of the frame itself. */
+  isMirrored?: boolean;
+  preprocess?: (pixels: ImageData) => void;
+}
+
 export async function createFaceDetector(
   model: FaceMesh,
-  { inputSize, ...options }: Options & { inputSize: number },
+  { modelOptions, inputSize, isMirrored = false, preprocess }: DetectorOptions,
 ): Promise<DetectFaces<ImageBitmap, DetectedFace>> {
   const canvas = new OffscreenCanvas(inputSize, inputSize);
   const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true });
   if (!context) throw new Error('OffscreenCanvas has no 2d context');
   context.imageSmoothingQuality = 'medium';
+  context.setTransform(isMirrored ? -1 : 1, 0, 0, 1, inputSize / 2, inputSize / 2);
 
   let faces: NormalizedLandmarkList[] = [];
   // The package's types omit useCpuInference. It gives the same landmarks on every GPU.
-  model.setOptions({ ...options, useCpuInference: true } as Options);
+  model.setOptions({ ...modelOptions, useCpuInference: true } as Options);
   model.onResults(({ multiFaceLandmarks, image }) => {
     faces = multiFaceLandmarks;
     if (image instanceof ImageBitmap) image.close();
@@ -54,15 +69,15 @@ export async function createFaceDetector(
 
   return async (frame, region) => {
     const scale = inputSize / region.size;
-    context.fillRect(0, 0, inputSize, inputSize);
-    context.drawImage(
-      frame,
-      inputSize / 2 - region.centerX * scale,
-      inputSize / 2 - region.centerY * scale,
-      frame.width * scale,
-      frame.height * scale,
-    );
+    context.fillRect(-inputSize / 2, -inputSize / 2, inputSize, inputSize);
+    const [left, top] = [-region.centerX * scale, -region.centerY * scale];
+    context.drawImage(frame, left, top, frame.width * scale, frame.height * scale);
+    if (preprocess) {
+      const pixels = context.getImageData(0, 0, inputSize, inputSize);
+      preprocess(pixels);
+      context.putImageData(pixels, 0, 0);
+    }
     await model.send({ image: canvas as unknown as InputImage });
-    return faces.map((points) => locateFace(points, region, frame));
+    return faces.map((points) => locateFace(points, region, frame, isMirrored));
   };
 }

@@ -1,16 +1,33 @@
 import { createTaskQueue } from '../../../../../protocol/taskQueue';
+import { brightenFace } from './brightenFace';
 import { createFaceDetector, type DetectedFace } from './faceDetector';
 import { FaceFollower } from './FaceFollower';
 import { loadFaceMesh } from './loadFaceMesh';
 import type { LandmarkReply, LandmarkRequest } from './messages';
 
-/** Each model instance remembers where its faces were, so tracking and scanning cannot share one. */
+/** A model instance remembers where its faces were, so each kind of input needs its own. */
 async function loadDetectors() {
   const FaceMesh = loadFaceMesh();
-  return {
-    trackFace: await createFaceDetector(new FaceMesh(), { inputSize: 256, refineLandmarks: true }),
-    scanRegion: await createFaceDetector(new FaceMesh(), { inputSize: 384, maxNumFaces: 4 }),
-  };
+  const createCropDetector = (isMirrored: boolean) =>
+    createFaceDetector(new FaceMesh(), {
+      modelOptions: { refineLandmarks: true },
+      inputSize: 256,
+      isMirrored,
+      preprocess: brightenFace,
+    });
+  const detectPlain = await createCropDetector(false);
+  const detectMirrored = await createCropDetector(true);
+  const scanRegion = await createFaceDetector(new FaceMesh(), {
+    modelOptions: { maxNumFaces: 4 },
+    inputSize: 384,
+  });
+
+  // The model reads the two sides of a face differently. With every second crop mirrored, that
+  // bias cancels when consecutive readings are averaged.
+  let cropCount = 0;
+  const trackFace: typeof detectPlain = (frame, region) =>
+    (cropCount++ % 2 === 0 ? detectPlain : detectMirrored)(frame, region);
+  return { trackFace, scanRegion };
 }
 
 const detectors = loadDetectors();
