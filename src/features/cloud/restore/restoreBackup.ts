@@ -2,6 +2,7 @@ import { CloudError } from '../../../core/CloudError';
 import type { ProgressOptions } from '../../../ports/FileStore';
 import type { TransferRequest } from '../../../storage/schemas/cloud';
 import { hasLocalFile } from '../../library/import/importFile';
+import { compareStrings } from '../../library/searchText';
 import { BACKUP_COLLECTIONS } from '../backup/backupCollections';
 import { createTransferRequest, listFileDocuments } from '../cloudCopies';
 import type { CloudSession } from '../cloudSession';
@@ -18,7 +19,11 @@ async function listRequiredDownloads(
   pinnedHashes: Set<string>,
 ): Promise<TransferRequest[]> {
   const requests: TransferRequest[] = [];
-  for (const document of listFileDocuments(database)) {
+  // What was played last is most likely needed first.
+  const documents = listFileDocuments(database).sort((first, second) =>
+    compareStrings(second.lastOpenedAt ?? '', first.lastOpenedAt ?? ''),
+  );
+  for (const document of documents) {
     if (pinnedHashes.has(document.sha256) && !(await hasLocalFile(fileStore, document))) {
       requests.push(createTransferRequest('download', document, libraryId));
     }

@@ -1,3 +1,4 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import type { BackupSummary } from '../../../../protocol/api/backups';
@@ -5,6 +6,7 @@ import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
 import { useDialogs } from '../../../ui/dialogs/DialogController';
 import { Sheet } from '../../../ui/dialogs/Sheet';
+import { Icon } from '../../../ui/Icon';
 import { IconButton } from '../../../ui/IconButton';
 import { ListRow } from '../../../ui/ListRow';
 import { SectionHeader } from '../../../ui/SectionHeader';
@@ -75,6 +77,7 @@ function DeviceBackups({ session, onClose, deviceId }: BackupListProps & { devic
           key={backup.id}
           title={formatDateTime(backup.createdAt)}
           subtitle={describeBackupContents(backup)}
+          accessory={<Icon icon={ChevronRight} color="accent" />}
           onPress={() => void askToRestore(backup)}
           trailing={
             <IconButton

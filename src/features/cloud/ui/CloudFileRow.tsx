@@ -1,4 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet } from 'react-native';
 import type { TransferRequest } from '../../../storage/schemas/cloud';
@@ -98,7 +98,7 @@ export function CloudFileRow({ entry, transfer, queue }: CloudFileRowProps) {
         {deviceStatus === 'recordOnly' && renderAction('download', 'Download')}
         {isInCloud && (
           <IconButton
-            icon={Trash}
+            icon={CloudOff}
             label={`Remove ${title} from the cloud`}
             color="textMuted"
             onPress={() => void startTransfer('remove')}

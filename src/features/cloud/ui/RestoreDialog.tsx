@@ -3,11 +3,13 @@ import type { BackupSummary } from '../../../../protocol/api/backups';
 import { describeError } from '../../../core/errors';
 import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
+import { useDialogs } from '../../../ui/dialogs/DialogController';
 import { Sheet } from '../../../ui/dialogs/Sheet';
 import { Notice } from '../../../ui/Notice';
 import { ProgressBar } from '../../../ui/Progress';
 import { Column } from '../../../ui/Stack';
 import { SwitchRow } from '../../../ui/SwitchRow';
+import { isLibraryEmpty } from '../backup/BackupRunner';
 import type { CloudSession } from '../cloudSession';
 import { describeBackupContents, formatDateTime } from '../formatting';
 import { restoreBackup, type RestoreSummary } from '../restore/restoreBackup';
@@ -22,7 +24,11 @@ interface RestoreDialogProps {
 
 /** Closing the dialog cancels a restore that has not yet written anything. */
 export function RestoreDialog({ session, backup, onClose }: RestoreDialogProps) {
+  const dialogs = useDialogs();
   const [includesDeleted, setIncludesDeleted] = useState(false);
+  const [wasAutomatic] = useState(session.backups.getSettings().isAutomatic);
+  // Someone who restores onto a new device expects it to be protected like the old one.
+  const [startsBackups, setStartsBackups] = useState(() => isLibraryEmpty(session.database));
   const [progress, setProgress] = useState<number | null>(null);
   const [failure, setFailure] = useState<string | null>(null);
   const controllerRef = useRef<AbortController>(null);
@@ -37,6 +43,9 @@ export function RestoreDialog({ session, backup, onClose }: RestoreDialogProps) 
     try {
       const options = { includesDeleted, signal, onProgress: setProgress };
       onClose(await restoreBackup(session, backup.id, options));
+      if (startsBackups && !wasAutomatic) {
+        dialogs.reportFailure('Backups were not turned on.', session.backups.setAutomatic(true));
+      }
     } catch (error) {
       setFailure(describeError(error));
       setProgress(null);
@@ -73,6 +82,15 @@ export function RestoreDialog({ session, backup, onClose }: RestoreDialogProps) 
         disabled={progress !== null}
         onChange={setIncludesDeleted}
       />
+      {!wasAutomatic && (
+        <SwitchRow
+          label="Back up this device from now on"
+          description="Its backups are kept apart from those of other devices"
+          isOn={startsBackups}
+          disabled={progress !== null}
+          onChange={setStartsBackups}
+        />
+      )}
       {progress !== null && <ProgressBar label="Restoring" fraction={progress} />}
       {failure !== null && (
         <Notice severity="error" title="The backup was not restored" description={failure} />
