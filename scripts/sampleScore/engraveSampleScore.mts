@@ -20,18 +20,18 @@ function drawText(
 }
 
 function drawFirstPageText(pdf: PDFKit.PDFDocument): void {
-  drawText(pdf.font('Times-Bold', 26), 'Prelude in C major', 50, 'center');
-  drawText(pdf.font('Times-Italic', 13), 'from The Well-Tempered Clavier, Book I', 82, 'center');
-  drawText(pdf.font('Times-Roman', 12), 'Johann Sebastian Bach\nBWV 846', 108, 'right');
+  drawText(pdf.font('Times-Bold', 26), 'Prelude in C major', 62, 'center');
+  drawText(pdf.font('Times-Italic', 13), 'from The Well-Tempered Clavier, Book I', 92, 'center');
+  drawText(pdf.font('Times-Roman', 12), 'Johann Sebastian Bach\nBWV 846', 114, 'right');
   const hint =
-    'To turn the page, switch Gestures on and wink with your right eye. The left eye turns back.';
-  drawText(pdf.font('Times-Italic', 12), hint, 790, 'center');
+    'Switch Gestures on with the eye button above, then wink your right eye to turn the page.';
+  drawText(pdf.font('Times-Italic', 12), hint, 756, 'center');
 }
 
 const toolkit = new VerovioToolkit(await createVerovioModule());
 
 /** Verovio's lengths are in tenths of a millimetre. */
-function layOutScore(pageMarginTop: number): void {
+function layOutScore(margins: { pageMarginTop: number; pageMarginBottom: number }): void {
   toolkit.setOptions({
     breaks: 'encoded',
     font: 'Leipzig',
@@ -41,8 +41,7 @@ function layOutScore(pageMarginTop: number): void {
     spacingSystem: 4,
     justifyVertically: true,
     minLastJustification: 0,
-    pageMarginTop,
-    pageMarginBottom: 220,
+    ...margins,
     pageMarginLeft: 170,
     pageMarginRight: 160,
     svgViewBox: true,
@@ -52,10 +51,10 @@ function layOutScore(pageMarginTop: number): void {
 
 // The fixed date makes the output reproducible.
 const pdf = new PDFDocument({ autoFirstPage: false, info: { CreationDate: new Date(0) } });
-layOutScore(500);
+layOutScore({ pageMarginTop: 500, pageMarginBottom: 340 });
 for (let pageNumber = 1; pageNumber <= toolkit.getPageCount(); pageNumber++) {
-  // Only the first page needs room for the title.
-  if (pageNumber === 2) layOutScore(160);
+  // Only the first page needs room for text.
+  if (pageNumber === 2) layOutScore({ pageMarginTop: 180, pageMarginBottom: 240 });
   pdf.addPage({ size: 'A4', margin: 0 });
   // Verovio sets the stroke color with a CSS selector that svg-to-pdfkit does not support.
   const svg = toolkit

@@ -1,75 +1,79 @@
 import type { CollectionDefinition, StoredRecord } from '../../storage/collectionDefinition';
 import type { Database } from '../../storage/Database';
 import { BOOKMARKS } from '../../storage/schemas/bookmark';
-import { DOCUMENTS } from '../../storage/schemas/document';
+import { DOCUMENTS, type DocumentRecord } from '../../storage/schemas/document';
 import { TUNE_LISTS } from '../../storage/schemas/tuneList';
 import { sortNewestFirst } from './documentOrder';
 import { createDocumentEntry, type LibraryEntry } from './libraryEntries';
 import { SearchIndex } from './SearchIndex';
-import { sortByTitle } from './searchText';
 
-function createTitleIndex<Item>(
-  items: Item[],
-  getTitle: (item: Item) => string,
-): SearchIndex<Item> {
-  return new SearchIndex(sortByTitle(items, getTitle), getTitle);
+/** Refers to its document by ID, so that opening a document leaves the tune index valid. */
+interface IndexedItem {
+  documentId: string;
+  title: string;
+  createEntry: (document: DocumentRecord) => LibraryEntry;
 }
 
-/** Searches the loaded records. An empty query matches everything. */
+function indexItems(items: IndexedItem[]): SearchIndex<IndexedItem> {
+  return new SearchIndex(items, (item) => item.title);
+}
+
+/** Searches the loaded documents, tunes and bookmarks. */
 export class LibrarySearch {
-  private readonly getDocumentIndex = this.memoizeIndex(DOCUMENTS, (documents) => {
-    return createTitleIndex(documents.map(createDocumentEntry), ({ document }) => document.title);
-  });
-
-  private readonly getBookmarkIndex = this.memoizeIndex(BOOKMARKS, (bookmarks) => {
-    return new SearchIndex(sortNewestFirst(bookmarks), (bookmark) => bookmark.label);
-  });
-
-  private readonly getTuneIndex = this.memoizeIndex(TUNE_LISTS, (tuneLists) => {
-    const items = tuneLists.flatMap(({ id, tunes }) =>
-      tunes.map((tune) => ({ documentId: id, tune })),
-    );
-    return createTitleIndex(items, ({ tune }) => tune.title);
-  });
+  private readonly indexGetters = {
+    document: this.memoizeIndex(DOCUMENTS, (documents) => {
+      const items = documents.map(({ id, title }) => ({
+        documentId: id,
+        title,
+        createEntry: createDocumentEntry,
+      }));
+      return indexItems(items).sortByText();
+    }),
+    tune: this.memoizeIndex(TUNE_LISTS, (tuneLists) => {
+      const items = tuneLists.flatMap(({ id, tunes }) =>
+        tunes.map((tune): IndexedItem => ({
+          documentId: id,
+          title: tune.title,
+          createEntry: (document) => ({ kind: 'tune', document, tune }),
+        })),
+      );
+      return indexItems(items).sortByText();
+    }),
+    bookmark: this.memoizeIndex(BOOKMARKS, (bookmarks) => {
+      const items = sortNewestFirst(bookmarks).map((bookmark): IndexedItem => ({
+        documentId: bookmark.documentId,
+        title: bookmark.label,
+        createEntry: (document) => ({ kind: 'bookmark', document, bookmark }),
+      }));
+      return indexItems(items);
+    }),
+  };
 
   constructor(private readonly database: Database) {}
 
   /** Builds the indexes ahead of the first key press. */
   prepareIndexes(): void {
-    this.getDocumentIndex();
-    this.getTuneIndex();
+    for (const getIndex of Object.values(this.indexGetters)) getIndex();
   }
 
-  findDocuments(query: string): LibraryEntry[] {
-    return this.getDocumentIndex().findItems(query);
-  }
-
-  findTunes(query: string): LibraryEntry[] {
+  /** An empty query lists documents and tunes by title, and bookmarks newest first. */
+  findEntries(kinds: LibraryEntry['kind'][], query = ''): LibraryEntry[] {
     const documents = this.database.getCollection(DOCUMENTS);
-    return this.getTuneIndex()
-      .findItems(query)
-      .flatMap(({ documentId, tune }) => {
-        const document = documents.getRecord(documentId);
-        return document ? { kind: 'tune', document, tune } : [];
-      });
-  }
-
-  findBookmarks(query: string): LibraryEntry[] {
-    const documents = this.database.getCollection(DOCUMENTS);
-    return this.getBookmarkIndex()
-      .findItems(query)
-      .flatMap((bookmark) => {
-        const document = documents.getRecord(bookmark.documentId);
-        return document ? { kind: 'bookmark', document, bookmark } : [];
-      });
+    const indexes = kinds.map((kind) => this.indexGetters[kind]());
+    const entries: LibraryEntry[] = [];
+    for (const { documentId, createEntry } of SearchIndex.findInIndexes(indexes, query)) {
+      const document = documents.getRecord(documentId);
+      if (document) entries.push(createEntry(document));
+    }
+    return entries;
   }
 
   /** Returns a getter that rebuilds the index only after the collection has changed. */
-  private memoizeIndex<Value extends StoredRecord, Item>(
+  private memoizeIndex<Value extends StoredRecord>(
     definition: CollectionDefinition<Value>,
-    buildIndex: (records: readonly Value[]) => SearchIndex<Item>,
-  ): () => SearchIndex<Item> {
-    let cached: { records: readonly Value[]; index: SearchIndex<Item> } | undefined;
+    buildIndex: (records: readonly Value[]) => SearchIndex<IndexedItem>,
+  ): () => SearchIndex<IndexedItem> {
+    let cached: { records: readonly Value[]; index: SearchIndex<IndexedItem> } | undefined;
     return () => {
       const records = this.database.getCollection(definition).getRecords();
       if (cached?.records !== records) cached = { records, index: buildIndex(records) };

@@ -26,18 +26,25 @@ export function normalizeSearchText(text: string): string {
     .trim();
 }
 
-/** Sorts "No. 2" before "No. 10". `Intl.Collator` is avoided: Hermes calls into Java per pair. */
-export function sortByTitle<Item>(
+/** Sorts "no 2" before "no 10". `Intl.Collator` is avoided: Hermes calls into Java per pair. */
+export function sortByNormalizedText<Item>(
   items: readonly Item[],
-  getTitle: (item: Item) => string,
+  getText: (item: Item) => string,
 ): Item[] {
   return items
     .map((item) => ({
       item,
-      key: normalizeSearchText(getTitle(item)).replace(/\d+/g, (digits) => digits.padStart(6, '0')),
+      key: getText(item).replace(/\d+/g, (digits) => digits.padStart(6, '0')),
     }))
     .sort((first, second) => compareStrings(first.key, second.key))
     .map(({ item }) => item);
+}
+
+export function sortByTitle<Item>(
+  items: readonly Item[],
+  getTitle: (item: Item) => string,
+): Item[] {
+  return sortByNormalizedText(items, (item) => normalizeSearchText(getTitle(item)));
 }
 
 export function compareStrings(first: string, second: string): number {

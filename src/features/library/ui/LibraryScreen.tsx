@@ -7,6 +7,7 @@ import { EmptyState } from '../../../ui/EmptyState';
 import { LoadingState } from '../../../ui/Progress';
 import { Screen } from '../../../ui/Screen';
 import { SPACING, useScreenPadding } from '../../../ui/theme';
+import { BackupNotice } from '../../cloud/ui/BackupNotice';
 import { useLoadTunes } from '../../tunes/ui/useLoadTunes';
 import { EmptyLibrary } from './EmptyLibrary';
 import { ImportButton } from './ImportButton';
@@ -63,6 +64,7 @@ export function LibraryScreen() {
         <ImportProgress />
         <ImportResults />
         <UnreadableRecordsNotice />
+        <BackupNotice />
       </ScrollView>
       <LibraryList sections={sections} emptyState={renderEmptyState()} />
     </Screen>

@@ -32,11 +32,8 @@ export function useLibrarySections(query: string): LibrarySection[] {
   );
 
   if (query !== '') {
-    return [
-      { title: 'Documents', layout: 'smallRows', entries: search.findDocuments(query) },
-      { title: 'Tunes', layout: 'smallRows', entries: search.findTunes(query) },
-      { title: 'Bookmarks', layout: 'smallRows', entries: search.findBookmarks(query) },
-    ];
+    const entries = search.findEntries(['document', 'tune', 'bookmark'], query);
+    return [{ title: 'Results', layout: 'smallRows', entries }];
   }
   const orderButton = (
     <Button
@@ -50,11 +47,11 @@ export function useLibrarySections(query: string): LibrarySection[] {
   return [
     { title: 'Recent', layout: 'shelf', entries: recent },
     { title: 'Frequently used', layout: 'collapsed', entries: frequent },
-    { title: 'Bookmarks', layout: 'collapsed', entries: search.findBookmarks('') },
+    { title: 'Bookmarks', layout: 'collapsed', entries: search.findEntries(['bookmark']) },
     {
       title: 'All Documents',
       layout: 'largeRows',
-      entries: newest ?? search.findDocuments(''),
+      entries: newest ?? search.findEntries(['document']),
       headerAction: orderButton,
     },
   ];

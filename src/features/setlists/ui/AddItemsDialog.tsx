@@ -67,7 +67,7 @@ export function AddItemsDialog({ setListId, onClose }: { setListId: string; onCl
       </View>
       <FlatList
         key={query}
-        data={search.findDocuments(query).concat(search.findTunes(query))}
+        data={search.findEntries(['document', 'tune'], query)}
         renderItem={renderEntry}
         ListEmptyComponent={
           <AppText color="textMuted">{isLoadingTunes ? 'Loading…' : emptyText}</AppText>

@@ -1,7 +1,6 @@
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
-import StepForward from 'lucide-react-native/icons/step-forward';
 import { lazy, Suspense, useMemo } from 'react';
 import { useRecords } from '../../../runtime/useRecords';
 import { DOCUMENTS } from '../../../storage/schemas/document';
@@ -62,7 +61,6 @@ export function SetListDetail({ setListId }: { setListId: string }) {
         {resumeItem && (
           <Button
             label="Resume"
-            icon={StepForward}
             onPress={() =>
               navigation.navigate('Reader', {
                 setListId,
@@ -72,7 +70,7 @@ export function SetListDetail({ setListId }: { setListId: string }) {
             }
           />
         )}
-        <Button label="Add items" icon={Plus} onPress={showAddDialog} />
+        <Button label="Add items" onPress={showAddDialog} />
       </Row>
       {resumeItem && (
         <AppText variant="caption" color="textMuted">

@@ -36,7 +36,7 @@ export function IndexSettingsForm({ columns, settings }: IndexSettingsFormProps)
   }));
   return (
     <Column gap="md">
-      <Row gap="md" wrap>
+      <Row gap="md" wrap style={styles.fields}>
         {ROLE_FIELDS.map(({ role, label, isRequired }) => (
           <View key={role} style={styles.field}>
             <SelectField
@@ -70,4 +70,7 @@ export function IndexSettingsForm({ columns, settings }: IndexSettingsFormProps)
   );
 }
 
-const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 132 } });
+const styles = StyleSheet.create({
+  fields: { alignItems: 'flex-start' },
+  field: { flexGrow: 1, flexBasis: 132 },
+});

@@ -27,7 +27,8 @@ interface SelectFieldProps<Value> {
 export function SelectField<Value>({ label, options, value, onChange }: SelectFieldProps<Value>) {
   const colors = useColors();
   const dialogs = useDialogs();
-  const selectedLabel = options.find((option) => option.value === value)?.label ?? 'Choose';
+  const selected = options.find((option) => option.value === value);
+  const selectedLabel = selected?.label ?? 'Choose';
 
   async function showOptions() {
     const option = await dialogs.showDialog<SelectOption<Value>>({
@@ -66,6 +67,9 @@ export function SelectField<Value>({ label, options, value, onChange }: SelectFi
         </AppText>
         <Icon icon={ChevronDown} size={18} color="textMuted" />
       </Touchable>
+      <AppText variant="caption" color="textMuted" numberOfLines={1}>
+        {selected?.description}
+      </AppText>
     </Column>
   );
 }

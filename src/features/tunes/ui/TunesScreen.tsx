@@ -2,6 +2,7 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Music from 'lucide-react-native/icons/music';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
+import { StyleSheet, View } from 'react-native';
 import type { StackScreenProps } from '../../../runtime/routes';
 import { useRecord } from '../../../runtime/useRecords';
 import { DOCUMENTS } from '../../../storage/schemas/document';
@@ -11,7 +12,10 @@ import { EmptyState } from '../../../ui/EmptyState';
 import { IconButton } from '../../../ui/IconButton';
 import { LoadingState } from '../../../ui/Progress';
 import { Screen } from '../../../ui/Screen';
+import { Column } from '../../../ui/Stack';
+import { SPACING, useSizeClass } from '../../../ui/theme';
 import { useActionContext } from '../../library/ui/ActionContext';
+import { Thumbnail } from '../../library/ui/Thumbnail';
 import { TuneTable } from './TuneTable';
 import { askForTune, askToRemoveTunes } from './tuneMenu';
 import { useLoadTunes } from './useLoadTunes';
@@ -23,6 +27,7 @@ export function TunesScreen({ route, navigation }: StackScreenProps<'Tunes'>) {
   const document = context.database.getCollection(DOCUMENTS).getRecord(documentId);
   const isLoading = useLoadTunes(documentId);
   const tunes = useRecord(TUNE_LISTS, documentId)?.tunes ?? [];
+  const showsCover = useSizeClass() === 'expanded';
   if (!document) return null;
 
   const importIndex = async () => {
@@ -64,7 +69,18 @@ export function TunesScreen({ route, navigation }: StackScreenProps<'Tunes'>) {
       onBack={() => navigation.goBack()}
       actions={tunes.length > 0 && removeButton}
     >
-      {tunes.length > 0 && <TuneTable document={document} tunes={tunes} buttons={buttons} />}
+      {tunes.length > 0 && (
+        <View style={styles.panes}>
+          {showsCover && (
+            <View style={styles.cover}>
+              <Thumbnail document={document} width={280} />
+            </View>
+          )}
+          <Column fill>
+            <TuneTable document={document} tunes={tunes} buttons={buttons} />
+          </Column>
+        </View>
+      )}
       {tunes.length === 0 && isLoading && <LoadingState label="Loading tunes" />}
       {tunes.length === 0 && !isLoading && (
         <EmptyState
@@ -78,3 +94,8 @@ export function TunesScreen({ route, navigation }: StackScreenProps<'Tunes'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  cover: { paddingLeft: SPACING.xxl },
+});
