@@ -40,7 +40,7 @@ export class FallbackFonts {
       1, // version
       0, // Release
       0, // EnumFonts
-      runtime.addFunction(mapFont, 'iiiiiii'),
+      runtime.addFunction(mapFont, 'iiiiiiii'),
       0, // GetFont
       runtime.addFunction(getFontData, 'iiiiii'),
       0, // GetFaceName
