@@ -3,6 +3,8 @@ const logicProject = {
   displayName: 'logic',
   roots: ['src', 'viewer', 'protocol', 'ink', 'bench'].map((name) => `<rootDir>/${name}`),
   testMatch: ['**/*.test.ts'],
+  // clipper2-ts is published only as an ES module.
+  transformIgnorePatterns: ['/node_modules/(?!clipper2-ts/)'],
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/adapters/phone/'],
 };
 

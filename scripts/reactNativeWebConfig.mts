@@ -67,7 +67,8 @@ export function createReactNativeWebConfig(
       emptyOutDir: true,
       reportCompressedSize: false,
       chunkSizeWarningLimit: 2500,
-      rolldownOptions: { checks: { bundlerTimings: false } },
+      // react-native-sortables tests for exports that only a later gesture-handler has.
+      rolldownOptions: { checks: { bundlerTimings: false, importIsUndefined: false } },
     },
   };
 }

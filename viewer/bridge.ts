@@ -10,7 +10,7 @@ interface WebViewWindow {
   ReactNativeWebView?: { postMessage(json: string): void };
 }
 
-const isInWebView = () => window.parent === window;
+export const isInWebView = () => window.parent === window;
 
 /** A WebView carries JSON strings. An iframe carries structured clones, which can hold a Blob. */
 export function postMessageToApp(message: ViewerMessage): void {

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /**
  * A reference to a file's content: a URI on phones, a Blob in browsers. Feature code passes it

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { commandSchemas, type CommandName } from './commands';
 import { pageIndexSchema } from './documents';
 import { inkEventSchemas } from './inkMessages';

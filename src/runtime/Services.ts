@@ -5,6 +5,7 @@ import type { FilePicker, FileSharer, IncomingFiles } from '../ports/fileExchang
 import type { FileStore } from '../ports/FileStore';
 import type { KeyCapture } from '../ports/KeyCapture';
 import type { KeyValueStore } from '../ports/KeyValueStore';
+import type { PointerSurface } from '../ports/PointerSurface';
 import type { ViewerHost } from '../ports/ViewerHost';
 import type { WebServices } from '../ports/WebPageHost';
 
@@ -25,4 +26,5 @@ export interface Services extends CloudServices, WebServices {
   instanceLock: InstanceLock;
   ViewerHost: ViewerHost;
   KeyCapture: KeyCapture;
+  PointerSurface: PointerSurface;
 }

@@ -31,7 +31,7 @@ export class PdfEngine implements DocumentEngine<PdfView> {
 
   constructor(private readonly context: EngineContext) {
     this.scroller = new ZoomableScroller(context, {
-      onZoomEnd: () => this.refreshViews(),
+      onZoomEnd: () => void this.refreshViews(),
       onScrollEnd: () => {
         context.emitEvent({ type: 'offsetChanged', offset: this.getOffset() });
         this.sharpenVisibleRect();
@@ -39,7 +39,7 @@ export class PdfEngine implements DocumentEngine<PdfView> {
     });
     context.container.append(this.scroller.element);
     context.ink.addChangeListener(() => this.refreshViews());
-    window.addEventListener('resize', () => this.refreshViews());
+    window.addEventListener('resize', () => void this.refreshViews());
   }
 
   async openDocument(source: DocumentSource): Promise<DocumentSummary> {
@@ -128,8 +128,8 @@ export class PdfEngine implements DocumentEngine<PdfView> {
   }
 
   /** Renders again whatever a new size, zoom or ink has made stale. */
-  private refreshViews(): void {
-    this.enqueueDisplayTask(async () => {
+  private refreshViews(): Promise<void> {
+    return this.enqueueDisplayTask(async () => {
       if (this.displayed)
         await this.displayView(this.displayed.view, () => this.scroller.getScrollY());
       this.prepareViews(this.preparedViews);

@@ -8,6 +8,7 @@ import {
   createInstanceLock,
   createWakeLock,
 } from './device';
+import { DomPointerSurface } from './DomPointerSurface';
 import { createFaceTracker } from './face/createFaceTracker';
 import { createFilePicker, createFileSharer, createIncomingFiles } from './fileExchange';
 import { IframeViewerHost } from './IframeViewerHost';
@@ -33,5 +34,6 @@ export function createBrowserServices(): Services {
     instanceLock: createInstanceLock(),
     ViewerHost: IframeViewerHost,
     KeyCapture: WindowKeyCapture,
+    PointerSurface: DomPointerSurface,
   };
 }
