@@ -8,12 +8,16 @@ export function flashElement(element: HTMLElement): void {
   animation.onfinish = () => element.remove();
 }
 
+export function removeContinuationMarker(targetDocument: Document): void {
+  targetDocument.getElementById(MARKER_ID)?.remove();
+}
+
 /**
  * Briefly marks where reading continues after a scroll step, `clientY` pixels below the top of the
  * screen. The line is solid only in the margins, so that it hides no note.
  */
 export function flashContinuationMarker(targetDocument: Document, clientY: number): void {
-  targetDocument.getElementById(MARKER_ID)?.remove();
+  removeContinuationMarker(targetDocument);
   const marker = targetDocument.createElement('div');
   marker.id = MARKER_ID;
   // Inline styles, because the marker also appears in documents without the viewer's stylesheet.

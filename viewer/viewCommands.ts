@@ -8,6 +8,7 @@ import {
   type View,
   type ViewEntry,
 } from '../protocol/viewer/views';
+import { removeContinuationMarker } from './continuationMarker';
 import type { DocumentEngine } from './DocumentEngine';
 
 interface Engines {
@@ -39,6 +40,7 @@ export function createViewCommands(
       ? engines.epub.showView(view, entry)
       : engines.pdf.showView(view, entry));
     activateEngine(isText ? 'epub' : 'pdf');
+    removeContinuationMarker(document);
     document.body.dataset.theme = view.theme;
     return offset;
   }

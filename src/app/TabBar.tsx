@@ -11,6 +11,8 @@ import { Icon } from '../ui/Icon';
 import { RADIUS, SPACING, useColors } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 
+export const SIDEBAR_WIDTH = 216;
+
 const TABS: { name: keyof TabParams; label: string; icon: LucideIcon }[] = [
   { name: 'Library', label: 'Library', icon: LibraryBig },
   { name: 'SetLists', label: 'Set Lists', icon: ListMusic },
@@ -93,9 +95,16 @@ const bottomBarStyles = StyleSheet.create({
 });
 
 const sidebarStyles = StyleSheet.create({
-  bar: { borderRightWidth: StyleSheet.hairlineWidth },
+  // Changing `tabBarPosition` instead would move the screens on rotation, which reloads a webpage.
+  bar: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    borderRightWidth: StyleSheet.hairlineWidth,
+  },
   appName: { padding: SPACING.xl },
-  tabList: { width: 216, gap: SPACING.xs, paddingHorizontal: SPACING.md },
+  tabList: { width: SIDEBAR_WIDTH - 1, gap: SPACING.xs, paddingHorizontal: SPACING.md },
   tab: {
     minHeight: 48,
     flexDirection: 'row',

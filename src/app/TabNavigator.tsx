@@ -9,7 +9,7 @@ import type { TabParams } from '../runtime/routes';
 import { Column } from '../ui/Stack';
 import { useSizeClass } from '../ui/theme';
 import { SettingsScreen } from './SettingsScreen';
-import { TabBar } from './TabBar';
+import { SIDEBAR_WIDTH, TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -27,7 +27,10 @@ export function TabNavigator() {
   const isSidebar = useSizeClass() === 'expanded';
   return (
     <Tab.Navigator
-      screenOptions={{ headerShown: false, tabBarPosition: isSidebar ? 'left' : 'bottom' }}
+      screenOptions={{
+        headerShown: false,
+        sceneStyle: { paddingLeft: isSidebar ? SIDEBAR_WIDTH : 0 },
+      }}
       screenLayout={({ route, children }) => (
         <TabContent routeKey={route.key}>{children}</TabContent>
       )}

@@ -67,12 +67,6 @@ export function ReaderOverlay({
     session.plan.setListId !== null && !isRecordingOrder && (showsBars || isAtLastPdfView(state));
   return (
     <View style={[StyleSheet.absoluteFill, styles.passThrough, !isFocused && styles.hidden]}>
-      <ReaderContent
-        session={session}
-        state={state}
-        isLocked={isLocked}
-        onInput={handlePageInput}
-      />
       {/* A clicked button must not keep the focus, or a pedal's Space would press it again. */}
       <View
         style={[styles.fill, styles.passThrough]}
@@ -98,15 +92,23 @@ export function ReaderOverlay({
             )}
           </View>
         )}
-        <View style={[styles.corners, styles.passThrough]}>
-          <CameraIndicator />
-          {isLocked && <UnlockButton onUnlock={() => changeLock(false)} />}
+        <View style={[styles.fill, styles.passThrough]}>
+          <ReaderContent
+            session={session}
+            state={state}
+            isLocked={isLocked}
+            onInput={handlePageInput}
+          />
+          <View style={[styles.corners, styles.passThrough]}>
+            <CameraIndicator />
+            {isLocked && <UnlockButton onUnlock={() => changeLock(false)} />}
+          </View>
+          <View style={[styles.notices, styles.passThrough]}>
+            <CameraNotice />
+            {showsBars && annotations.notice}
+          </View>
+          {showsNextItem && <NextItemLabel nextItem={session.plan.items[state.itemIndex + 1]} />}
         </View>
-        <View style={[styles.notices, styles.passThrough]}>
-          <CameraNotice />
-          {showsBars && annotations.notice}
-        </View>
-        {showsNextItem && <NextItemLabel nextItem={session.plan.items[state.itemIndex + 1]} />}
         {showsBars && (
           <BottomBar
             session={session}
