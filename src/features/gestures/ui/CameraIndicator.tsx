@@ -40,7 +40,6 @@ function HoldFill() {
   const progress = useRecognition(({ turnProgress }) => turnProgress) ?? 0;
   return (
     <View
-      testID="hold-fill"
       style={[styles.fill, { width: `${progress * 100}%`, backgroundColor: colors.success }]}
     />
   );
