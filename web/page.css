@@ -17,7 +17,7 @@ html {
   display: flex;
 }
 
-:focus-visible {
+:focus-visible:not(input, textarea) {
   outline: 2px solid light-dark(#1e4e7a, #96bee6);
   outline-offset: 1px;
 }

@@ -14,6 +14,7 @@ import { createFilePicker } from './files/createFilePicker';
 import { createFileSharer } from './files/createFileSharer';
 import { createIncomingFiles } from './files/createIncomingFiles';
 import { NativeFileStore } from './files/NativeFileStore';
+import { GesturePointerSurface } from './GesturePointerSurface';
 import { WebViewViewerHost } from './viewer/WebViewViewerHost';
 import { createWebServices } from './web/createWebServices';
 import { WebViewKeyCapture } from './WebViewKeyCapture';
@@ -36,5 +37,6 @@ export function createPhoneServices(): Services {
     instanceLock: createInstanceLock(),
     ViewerHost: WebViewViewerHost,
     KeyCapture: WebViewKeyCapture,
+    PointerSurface: GesturePointerSurface,
   };
 }
