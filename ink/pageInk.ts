@@ -1,13 +1,13 @@
-import { z } from 'zod';
-import { STAMP_CODE_POINTS, type StampName } from './stampCodePoints';
+import * as z from 'zod';
+import { STAMP_NAMES } from './stamps/stamps';
 
 const MAX_NOTE_LENGTH = 500;
 
 const fractionSchema = z.number().min(0).max(1);
 /** A fraction of the page's width. */
-export const inkSizeSchema = z.number().positive().max(1);
+const inkSizeSchema = z.number().positive().max(1);
 export const inkColorSchema = z.string().regex(/^#[0-9a-f]{6}$/i);
-export const stampNameSchema = z.enum(Object.keys(STAMP_CODE_POINTS) as StampName[]);
+export const stampNameSchema = z.enum(STAMP_NAMES);
 
 const strokeSchema = z.object({
   tool: z.enum(['pen', 'highlighter', 'eraser']),

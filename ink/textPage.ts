@@ -1,9 +1,10 @@
-import { z } from 'zod';
+import * as z from 'zod';
+import type { PageTheme } from '../protocol/viewer/views';
 
 // An EPUB has no fixed pages, so its ink records the screen that it was drawn on. All lengths are
 // CSS pixels of the chapter's document, from the top left corner of that screen.
 
-const rectSchema = z.object({
+export const rectSchema = z.object({
   x: z.number(),
   y: z.number(),
   width: z.number(),
@@ -23,13 +24,14 @@ export type Landmark = z.infer<typeof landmarkSchema>;
 /** Locates a screen in its book, and tells whether the text is still laid out the same way. */
 export const textLayoutSchema = z.object({
   sectionIndex: z.int().min(0),
+  isFixedLayout: z.boolean(),
   width: z.number().positive(),
   height: z.number().positive(),
   landmarks: z.array(landmarkSchema).min(1),
 });
 export type TextLayout = z.infer<typeof textLayoutSchema>;
 
-const textStyleSchema = z.object({ font: z.string(), isVertical: z.boolean() });
+const textStyleSchema = z.object({ font: z.string(), color: z.string(), isVertical: z.boolean() });
 export type TextStyle = z.infer<typeof textStyleSchema>;
 
 /** A screen with its content, from which any device can draw it again. */
@@ -41,3 +43,8 @@ export const textPageSchema = z.object({
   pictures: z.array(rectSchema.extend({ dataUri: z.string().startsWith('data:image/') })),
 });
 export type TextPage = z.infer<typeof textPageSchema>;
+
+/** A fixed-layout page keeps its own colors in every theme. */
+export function getPageTheme(layout: TextLayout | undefined, theme: PageTheme): PageTheme {
+  return layout?.isFixedLayout ? 'light' : theme;
+}

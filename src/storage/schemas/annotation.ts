@@ -2,7 +2,11 @@ import { z } from 'zod';
 import { pageInkSchema } from '../../../ink/pageInk';
 import { textPageSchema } from '../../../ink/textPage';
 import { pageIndexSchema } from '../../../protocol/viewer/documents';
-import { recordSchema, type CollectionDefinition } from '../collectionDefinition';
+import {
+  recordSchema,
+  type CollectionDefinition,
+  type RecordFields,
+} from '../collectionDefinition';
 
 const annotationSchema = recordSchema.extend({
   documentId: z.string(),
@@ -12,6 +16,7 @@ const annotationSchema = recordSchema.extend({
   textPage: textPageSchema.optional(),
 });
 export type Annotation = z.infer<typeof annotationSchema>;
+export type AnnotationFields = RecordFields<Annotation>;
 
 export const ANNOTATIONS: CollectionDefinition<Annotation> = {
   name: 'annotation',
