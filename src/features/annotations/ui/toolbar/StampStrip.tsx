@@ -1,0 +1,69 @@
+import { memo } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { getOutlineBounds } from '../../../../../ink/inkShapes';
+import { formatPathData } from '../../../../../ink/inkUnits';
+import {
+  STAMP_NAMES,
+  STAMP_UNITS_PER_EM,
+  STAMPS,
+  type StampName,
+} from '../../../../../ink/stamps/stamps';
+import { getStampOutline } from '../../../../../ink/stamps/stampOutline';
+import { Row } from '../../../../ui/Stack';
+import { SPACING, useColors, useSizeClass } from '../../../../ui/theme';
+import { OptionButton } from './OptionButton';
+
+const GLYPH_SIZE = 30;
+/** Small symbols are enlarged no further than this, so that they stay recognizably small. */
+const MIN_VIEW_BOX_SIZE = 0.6 * STAMP_UNITS_PER_EM;
+
+const StampGlyph = memo(function StampGlyph({ name }: { name: StampName }) {
+  const outline = getStampOutline(name, { x: 0, y: 0 }, STAMP_UNITS_PER_EM);
+  const { width, height } = getOutlineBounds(outline);
+  const size = Math.max(width, height, MIN_VIEW_BOX_SIZE);
+  return (
+    <Svg
+      width={GLYPH_SIZE}
+      height={GLYPH_SIZE}
+      viewBox={[-size / 2, -size / 2, size, size].join(' ')}
+    >
+      <Path d={formatPathData(outline)} fill={useColors().text} />
+    </Svg>
+  );
+});
+
+interface StampStripProps {
+  stamp: StampName;
+  onChange: (stamp: StampName) => void;
+}
+
+/** Every stamp is one tap away: all at once on a wide screen, and in a scrolling row on a phone. */
+export function StampStrip({ stamp, onChange }: StampStripProps) {
+  const colors = useColors();
+  const isCompact = useSizeClass() === 'compact';
+  return (
+    <ScrollView
+      horizontal={isCompact}
+      style={[styles.strip, { backgroundColor: colors.surface, borderColor: colors.divider }]}
+    >
+      <Row role="radiogroup" aria-label="Symbol" wrap={!isCompact} style={styles.stamps}>
+        {STAMP_NAMES.map((name) => (
+          <OptionButton
+            key={name}
+            label={STAMPS[name].label}
+            isSelected={name === stamp}
+            onSelect={() => onChange(name)}
+          >
+            <StampGlyph name={name} />
+          </OptionButton>
+        ))}
+      </Row>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { borderTopWidth: 1 },
+  stamps: { justifyContent: 'center', padding: SPACING.xs },
+});
