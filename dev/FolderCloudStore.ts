@@ -1,6 +1,7 @@
 import { listPinnedHashes, type BackupManifest, type BackupSummary } from '../protocol/api/backups';
 import { MIB, type CloudFile } from '../protocol/api/files';
 import { createTaskQueue } from '../protocol/taskQueue';
+import type { FileHandle } from '../protocol/viewer/documents';
 import { selectExpiredBackupIds } from '../server/storage/retention';
 import { CloudError } from '../src/core/CloudError';
 import type { CloudStore, LocalContent } from '../src/ports/CloudStore';
@@ -30,7 +31,11 @@ export class FolderCloudStore implements CloudStore {
     'Development stand-in: files go to a folder on this device. This is not a backup.';
   private readonly enqueueTask = createTaskQueue();
 
-  constructor(private readonly fileStore: FileStore) {}
+  /** Tests pass a `folderStore`, to share one folder between the storage of several devices. */
+  constructor(
+    private readonly fileStore: FileStore,
+    private readonly folderStore = fileStore,
+  ) {}
 
   async getLibrary() {
     const sizes = Object.values((await this.readIndex()).sizesByHash);
@@ -77,7 +82,8 @@ export class FolderCloudStore implements CloudStore {
 
   async downloadBlob(sha256: string, targetPath: string, options?: ProgressOptions) {
     if (!(sha256 in (await this.readIndex()).sizesByHash)) throw new CloudError('fileNotFound');
-    await this.copyFile(`${DIRECTORY}/${sha256}`, targetPath, options);
+    const source = await this.folderStore.getFileHandle(`${DIRECTORY}/${sha256}`);
+    await copyFile(source, this.fileStore, targetPath, options);
   }
 
   createBackup(manifest: BackupManifest) {
@@ -119,20 +125,12 @@ export class FolderCloudStore implements CloudStore {
     return this.updateIndex((index) => this.deleteBackup(index, id));
   }
 
-  private async copyFile(sourcePath: string, targetPath: string, options: ProgressOptions = {}) {
-    try {
-      const source = await this.fileStore.getFileHandle(sourcePath);
-      await this.fileStore.copyFile(source, targetPath, options);
-    } catch (error) {
-      throw options.signal?.aborted ? new CloudError('cancelled') : error;
-    }
-  }
-
   /** Resolves to the blob's size. */
   private async storeBlob(index: FolderIndex, content: LocalContent, options?: ProgressOptions) {
     const { path, sha256 } = content;
     if ((await this.fileStore.hashFile(path)) !== sha256) throw new CloudError('checksumMismatch');
-    await this.copyFile(path, `${DIRECTORY}/${sha256}`, options);
+    const source = await this.fileStore.getFileHandle(path);
+    await copyFile(source, this.folderStore, `${DIRECTORY}/${sha256}`, options);
     const sizeBytes = (await this.fileStore.getFileSize(path)) ?? 0;
     index.sizesByHash[sha256] = sizeBytes;
     return sizeBytes;
@@ -150,16 +148,16 @@ export class FolderCloudStore implements CloudStore {
     for (const { manifest } of index.backups) {
       for (const hash of listPinnedHashes(manifest)) deletedHashes.delete(hash);
     }
-    for (const hash of deletedHashes) await this.fileStore.deleteFile(`${DIRECTORY}/${hash}`);
+    for (const hash of deletedHashes) await this.folderStore.deleteFile(`${DIRECTORY}/${hash}`);
     index.sizesByHash = Object.fromEntries(
       Object.entries(index.sizesByHash).filter(([hash]) => !deletedHashes.has(hash)),
     );
   }
 
   private async loadIndex(): Promise<FolderIndex> {
-    const sizeBytes = await this.fileStore.getFileSize(INDEX_PATH);
+    const sizeBytes = await this.folderStore.getFileSize(INDEX_PATH);
     if (!sizeBytes) return { lastIdNumber: 0, sizesByHash: {}, files: [], backups: [] };
-    const bytes = await this.fileStore.readFileHeader(INDEX_PATH, sizeBytes);
+    const bytes = await this.folderStore.readFileHeader(INDEX_PATH, sizeBytes);
     return JSON.parse(new TextDecoder().decode(bytes)) as FolderIndex;
   }
 
@@ -171,9 +169,22 @@ export class FolderCloudStore implements CloudStore {
     return this.enqueueTask(async () => {
       const index = await this.loadIndex();
       const result = await update(index);
-      await this.fileStore.writeFile(INDEX_PATH, new TextEncoder().encode(JSON.stringify(index)));
+      await this.folderStore.writeFile(INDEX_PATH, new TextEncoder().encode(JSON.stringify(index)));
       return result;
     });
+  }
+}
+
+async function copyFile(
+  source: FileHandle,
+  target: FileStore,
+  path: string,
+  options?: ProgressOptions,
+) {
+  try {
+    await target.copyFile(source, path, options);
+  } catch (error) {
+    throw options?.signal?.aborted ? new CloudError('cancelled') : error;
   }
 }
 

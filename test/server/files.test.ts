@@ -3,8 +3,10 @@ import { once } from 'node:events';
 import { request, type IncomingMessage } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { MAX_FILE_SIZE_BYTES, MIB } from '../../protocol/api/files';
+import { waitUntil } from '../support/waitUntil';
 import { ApiClient, createForm, hashContent, readResult } from './support/ApiClient';
 import { describeBackend } from './support/describeBackend';
+import { FaultProxy } from './support/FaultProxy';
 
 describeBackend('the files API', (fixture) => {
   let api: ApiClient;
@@ -92,6 +94,22 @@ describeBackend('the files API', (fixture) => {
     const result = await postFile(randomBytes(2 * MIB), { 'x-file-sha256': hashContent('other') });
     expect(result).toMatchObject({ status: 400, code: 'checksumMismatch' });
     expect(await fixture.backend.countChunks(libraryId)).toBe(0);
+  });
+
+  it.each([
+    ['form', createForm(randomBytes(3 * MIB), 'a.pdf')],
+    ['raw body', randomBytes(3 * MIB)],
+  ])('deletes the rows of a %s whose connection is lost', async (_encoding, body) => {
+    const proxy = await FaultProxy.start(fixture.serverUrl);
+    proxy.setFault({ kind: 'stall', afterBytes: 1.5 * MIB });
+    const failure = expect(new ApiClient(proxy.url, libraryKey).uploadFile(body)).rejects.toThrow();
+    await waitUntil(async () => (await fixture.backend.countChunks(libraryId)) === 1);
+
+    await proxy.stop();
+
+    await failure;
+    await waitUntil(async () => (await fixture.backend.countChunks(libraryId)) === 0);
+    expect(await api.listFiles()).toEqual([]);
   });
 
   it('refuses an oversized file from its headers, before any content is sent', async () => {

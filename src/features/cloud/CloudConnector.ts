@@ -28,7 +28,7 @@ export class CloudConnector {
   private readonly enqueueTask = createTaskQueue();
 
   constructor(
-    private readonly services: CloudServices,
+    private readonly services: Omit<CloudServices, 'deviceName'>,
     private readonly device: DeviceDependencies,
   ) {}
 

@@ -4,12 +4,13 @@ import type { Database } from '../../storage/Database';
 import type { TransferRequest } from '../../storage/schemas/cloud';
 import { DOCUMENTS, type DocumentRecord } from '../../storage/schemas/document';
 import type { CloudDependencies } from './CloudDependencies';
+import { commitInBatches } from './commitInBatches';
 
 /** A PDF or an EPUB. */
 export type FileDocument = DocumentRecord & { type: FileType; sha256: string };
 
 /** The fields that say where a document's file is. They differ between devices. */
-export type FileLocation = Pick<
+type FileLocation = Pick<
   DocumentRecord,
   'localPath' | 'cloudFileId' | 'cloudLibraryId' | 'isCloudCopyMissing'
 >;
@@ -22,6 +23,10 @@ export function isFileDocument(document: DocumentRecord): document is FileDocume
 
 export function listFileDocuments(database: Database): FileDocument[] {
   return database.getCollection(DOCUMENTS).getRecords().filter(isFileDocument);
+}
+
+export function findFileDocument(database: Database, sha256: string): FileDocument | undefined {
+  return listFileDocuments(database).find((document) => document.sha256 === sha256);
 }
 
 export function getFileName(document: FileDocument): string {
@@ -49,22 +54,22 @@ export function createTransferRequest(
 /** Keeps `updatedAt`, by which a restore tells whose work is newer. */
 function updateFileLocations(
   database: Database,
-  getChanges: (document: FileDocument) => Partial<FileLocation> | null,
+  updates: { id: string; changes: Partial<FileLocation> }[],
 ): Promise<void> {
-  return database.commitBatch((batch) => {
-    for (const document of listFileDocuments(database)) {
-      const changes = getChanges(document);
-      if (changes) batch.putRecord(DOCUMENTS, { ...document, ...changes }, document.updatedAt);
-    }
+  return commitInBatches(database, updates, (batch, { id, changes }) => {
+    const document = database.getCollection(DOCUMENTS).getRecord(id);
+    if (document) batch.putRecord(DOCUMENTS, { ...document, ...changes }, document.updatedAt);
   });
 }
 
+/** Does nothing if no document has this hash. */
 export function updateFileLocation(
   database: Database,
   sha256: string,
   changes: Partial<FileLocation>,
 ): Promise<void> {
-  return updateFileLocations(database, (document) => (document.sha256 === sha256 ? changes : null));
+  const document = findFileDocument(database, sha256);
+  return updateFileLocations(database, document ? [{ id: document.id, changes }] : []);
 }
 
 /** Lists the cloud's files, links documents to them by hash, and marks copies that are gone. */
@@ -78,7 +83,7 @@ export async function reconcileCloudCopies({
   const files = await store.list();
   const fileIdsByHash = new Map(files.map((file) => [file.sha256, file.id]));
 
-  await updateFileLocations(database, (document) => {
+  function getChanges(document: FileDocument): Partial<FileLocation> | null {
     const fileId = fileIdsByHash.get(document.sha256);
     const isLinked = getCloudCopyStatus(document, libraryId) === 'present';
     if (fileId) {
@@ -87,6 +92,12 @@ export async function reconcileCloudCopies({
     }
     const isMissing = isLinked && earlierFileIds.has(document.cloudFileId);
     return isMissing ? { isCloudCopyMissing: true } : null;
+  }
+
+  const updates = listFileDocuments(database).flatMap((document) => {
+    const changes = getChanges(document);
+    return changes ? [{ id: document.id, changes }] : [];
   });
+  await updateFileLocations(database, updates);
   return files;
 }

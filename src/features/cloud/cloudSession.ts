@@ -26,7 +26,7 @@ export async function startCloudSession(dependencies: CloudDependencies): Promis
 
   const subscriptions = [
     database.subscribeToCommits((writes) => {
-      for (const write of writes) recordUploader.recordWrite(write);
+      for (const write of writes) recordUploader.handleWrite(write);
     }),
     queue.subscribeToCompletions(({ kind, sha256 }) => {
       if (kind === 'remove') catalog.omitFile(sha256);

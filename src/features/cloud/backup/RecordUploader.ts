@@ -5,7 +5,7 @@ import type { CollectionDefinition, StoredRecord } from '../../../storage/collec
 import type { RecordWrite } from '../../../storage/WriteBatch';
 import type { CloudDependencies } from '../CloudDependencies';
 import { runWithTemporaryFile } from '../temporaryFiles';
-import { BACKUP_COLLECTIONS } from './backupCollections';
+import { BACKUP_COLLECTIONS, type BackupCollection } from './backupCollections';
 import { groupRecordIds, writeRecordPart } from './recordParts';
 
 interface RecordGroup {
@@ -15,10 +15,6 @@ interface RecordGroup {
   version: string;
 }
 
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
-
 /**
  * Uploads the library's records as many small parts. A part is read again only after one of its
  * records has changed, and no step is long enough to delay a page turn.
@@ -26,14 +22,16 @@ function yieldToEventLoop(): Promise<void> {
 export class RecordUploader {
   /** By `COLLECTION/ID`, since this object was created. */
   private readonly writeCounts = new Map<string, number>();
+  private readonly groupsByCollection = new Map<string, RecordGroup[]>();
   private hashesByVersion = new Map<string, string>();
 
   constructor(private readonly dependencies: CloudDependencies) {}
 
   /** Must be called for every write to a backed-up collection. */
-  recordWrite({ definition, id }: RecordWrite): void {
+  handleWrite({ definition, id }: RecordWrite): void {
     const key = `${definition.name}/${id}`;
     this.writeCounts.set(key, (this.writeCounts.get(key) ?? 0) + 1);
+    this.groupsByCollection.delete(definition.name);
   }
 
   /** Parts whose hash is in `storedHashes` are not uploaded. */
@@ -41,34 +39,36 @@ export class RecordUploader {
     storedHashes: ReadonlySet<string>,
     { signal, onProgress }: Required<ProgressOptions>,
   ): Promise<RecordPart[]> {
-    const groups = await this.groupRecords();
     const hashesByVersion = new Map<string, string>();
     const parts: RecordPart[] = [];
-    for (const group of groups) {
-      let sha256 = this.hashesByVersion.get(group.version);
-      if (sha256 === undefined || !storedHashes.has(sha256)) {
-        if (signal.aborted) throw new CloudError('cancelled');
-        onProgress(parts.length / groups.length);
-        sha256 = await this.uploadGroup(group, storedHashes, signal);
+    for (const [collectionIndex, collection] of BACKUP_COLLECTIONS.entries()) {
+      const groups = this.getGroups(collection);
+      for (const [groupIndex, group] of groups.entries()) {
+        let sha256 = this.hashesByVersion.get(group.version);
+        if (sha256 === undefined || !storedHashes.has(sha256)) {
+          if (signal.aborted) throw new CloudError('cancelled');
+          onProgress((collectionIndex + groupIndex / groups.length) / BACKUP_COLLECTIONS.length);
+          sha256 = await this.uploadGroup(group, storedHashes, signal);
+        }
+        hashesByVersion.set(group.version, sha256);
+        parts.push({ collection: group.definition.name, sha256 });
       }
-      hashesByVersion.set(group.version, sha256);
-      parts.push({ collection: group.definition.name, sha256 });
     }
     this.hashesByVersion = hashesByVersion;
     return parts;
   }
 
-  private async groupRecords(): Promise<RecordGroup[]> {
-    const groups: RecordGroup[] = [];
-    for (const { definition, recordsPerPart } of BACKUP_COLLECTIONS) {
-      const allIds = this.dependencies.database.listIds(definition);
-      for (const ids of groupRecordIds(allIds, recordsPerPart)) {
-        const keys = ids.map((id) => `${definition.name}/${id}`);
-        const writeCount = keys.reduce((sum, key) => sum + (this.writeCounts.get(key) ?? 0), 0);
-        groups.push({ definition, ids, version: [definition.name, writeCount, ...ids].join() });
-      }
-      if (allIds.length > recordsPerPart) await yieldToEventLoop();
-    }
+  private getGroups({ definition, recordsPerPart }: BackupCollection): RecordGroup[] {
+    const cachedGroups = this.groupsByCollection.get(definition.name);
+    if (cachedGroups) return cachedGroups;
+
+    const allIds = this.dependencies.database.listIds(definition);
+    const groups = groupRecordIds(allIds, recordsPerPart).map((ids) => {
+      const keys = ids.map((id) => `${definition.name}/${id}`);
+      const version = keys.map((key) => `${key}@${this.writeCounts.get(key) ?? 0}`).join();
+      return { definition, ids, version };
+    });
+    this.groupsByCollection.set(definition.name, groups);
     return groups;
   }
 

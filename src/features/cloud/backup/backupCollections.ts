@@ -24,7 +24,7 @@ export interface BackupCollection<Value extends StoredRecord = StoredRecord> {
   definition: CollectionDefinition<Value>;
   recordsPerPart: number;
   /** The documents and set lists without which the record is not restored. */
-  getParentIds?(record: Value): string[];
+  getParentIds(record: Value): string[];
   /** Replaces the backup's document IDs with those of the same documents on this device. */
   translateIds?(record: Value, getLocalId: (backupId: string) => string): Partial<Value>;
   /** Without it, the newer version wins. */
@@ -32,14 +32,20 @@ export interface BackupCollection<Value extends StoredRecord = StoredRecord> {
   /** Returns the fields that describe this device, which a restore never takes from a backup. */
   getDeviceFields?(local: Value | undefined): Partial<Value>;
   /** Set if a newer tombstone in a backup deletes the record. Never set for a user's content. */
-  followsDeletions?: boolean;
+  followsDeletions: boolean;
 }
 
 function defineCollection<Value extends StoredRecord>(
   definition: CollectionDefinition<Value>,
   rules: NoInfer<Partial<BackupCollection<Value>>> = {},
 ): BackupCollection {
-  return { definition, recordsPerPart: SMALL_RECORDS_PER_PART, ...rules };
+  return {
+    definition,
+    recordsPerPart: SMALL_RECORDS_PER_PART,
+    getParentIds: () => [],
+    followsDeletions: false,
+    ...rules,
+  };
 }
 
 const KEYED_BY_DOCUMENT = {
@@ -49,6 +55,7 @@ const KEYED_BY_DOCUMENT = {
   }),
 };
 
+/** Parents come first, so that an interrupted restore leaves no record without them. */
 export const BACKUP_COLLECTIONS = [
   defineCollection(DOCUMENTS, {
     ...KEYED_BY_DOCUMENT,

@@ -3,7 +3,6 @@ import type { ProgressOptions } from '../../../ports/FileStore';
 import type { TransferRequest } from '../../../storage/schemas/cloud';
 import { hasLocalFile } from '../../library/import/importFile';
 import { compareStrings } from '../../library/searchText';
-import { BACKUP_COLLECTIONS } from '../backup/backupCollections';
 import { createTransferRequest, listFileDocuments } from '../cloudCopies';
 import type { CloudSession } from '../cloudSession';
 import { downloadRecords } from './downloadRecords';
@@ -32,8 +31,8 @@ async function listRequiredDownloads(
 }
 
 /**
- * Merges all records in one transaction, and then queues the files, so that the library is usable
- * at once and the downloads survive a restart. Restoring the same backup again changes nothing.
+ * Writes nothing until all records are downloaded and valid. The files are queued last, so that the
+ * library is usable at once and the downloads survive a restart.
  */
 export async function restoreBackup(
   session: CloudSession,
@@ -43,13 +42,10 @@ export async function restoreBackup(
   const { database, store, backups, queue } = session;
   const manifest = await store.getBackup(backupId, options);
   const backup = await downloadRecords(session, manifest.recordParts, options);
-  for (const { definition } of BACKUP_COLLECTIONS) await database.loadCollection(definition);
   if (options.signal?.aborted) throw new CloudError('cancelled');
 
   const isOwnBackup = manifest.deviceId === backups.getSettings().deviceId;
-  const summary = await database.commitBatch((batch) =>
-    mergeRecords({ database, backup, batch, isOwnBackup, includesDeleted }),
-  );
+  const summary = await mergeRecords(database, backup, { isOwnBackup, includesDeleted });
   const downloads = await listRequiredDownloads(session, new Set(manifest.fileHashes));
   await queue.enqueueTransfers(downloads);
   return { ...summary, corruptCount: backup.corruptCount, downloadCount: downloads.length };

@@ -4,6 +4,7 @@ import { describeError, UserFacingError } from '../../../core/errors';
 import { createStore, type Store } from '../../../core/store';
 import { CLOUD_TRANSFERS, type TransferRequest } from '../../../storage/schemas/cloud';
 import type { CloudDependencies } from '../CloudDependencies';
+import { commitInBatches } from '../commitInBatches';
 import { executeTransfer } from './executeTransfer';
 
 const MAX_RUNNING_COUNT = 3;
@@ -146,20 +147,14 @@ export class TransferQueue {
   }
 
   private saveRequests(requests: TransferRequest[], refusal: string | null): Promise<void> {
-    return this.dependencies.database.commitBatch((batch) => {
-      for (const request of requests) {
-        batch.putRecord(CLOUD_TRANSFERS, {
-          id: this.getRecordId(request.sha256),
-          request,
-          refusal,
-        });
-      }
+    return commitInBatches(this.dependencies.database, requests, (batch, request) => {
+      batch.putRecord(CLOUD_TRANSFERS, { id: this.getRecordId(request.sha256), request, refusal });
     });
   }
 
   private deleteRecords(hashes: string[]): Promise<void> {
-    return this.dependencies.database.commitBatch((batch) => {
-      for (const sha256 of hashes) batch.deleteRecord(CLOUD_TRANSFERS, this.getRecordId(sha256));
+    return commitInBatches(this.dependencies.database, hashes, (batch, sha256) => {
+      batch.deleteRecord(CLOUD_TRANSFERS, this.getRecordId(sha256));
     });
   }
 }

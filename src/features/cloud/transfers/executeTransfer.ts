@@ -5,8 +5,8 @@ import { getDocumentPath } from '../../../storage/filePaths';
 import type { TransferRequest } from '../../../storage/schemas/cloud';
 import {
   createCloudCopyFields,
+  findFileDocument,
   getFileName,
-  listFileDocuments,
   NO_CLOUD_COPY,
   updateFileLocation,
   type FileDocument,
@@ -92,7 +92,7 @@ export async function executeTransfer(
 ): Promise<void> {
   const { database, fileStore, libraryId, importFile } = dependencies;
   const { sha256, fileId, fileName } = request;
-  const document = listFileDocuments(database).find((candidate) => candidate.sha256 === sha256);
+  const document = findFileDocument(database, sha256);
   switch (request.kind) {
     case 'upload':
       if (!document) return;
