@@ -39,6 +39,9 @@ function locateFace(
   };
 }
 
+/** The model's graph retains about 9 kB for each input until it is reset: 300 MB in an hour. */
+const INPUTS_PER_RESET = 3000;
+
 interface DetectorOptions {
   modelOptions: Options;
   /** Regions are scaled to this many pixels. The model's cost grows with it. */
@@ -67,7 +70,9 @@ export async function createFaceDetector(
   });
   await model.initialize();
 
+  let inputCount = 0;
   return async (frame, region) => {
+    if (++inputCount % INPUTS_PER_RESET === 0) model.reset();
     const scale = inputSize / region.size;
     context.fillRect(-inputSize / 2, -inputSize / 2, inputSize, inputSize);
     const [left, top] = [-region.centerX * scale, -region.centerY * scale];
