@@ -1,5 +1,6 @@
 import type { CollectionDefinition, StoredRecord } from '../../../storage/collectionDefinition';
 import { ANNOTATIONS } from '../../../storage/schemas/annotation';
+import { TOOL_SETTINGS } from '../../../storage/schemas/annotationTools';
 import { BOOKMARKS } from '../../../storage/schemas/bookmark';
 import { DISPLAY_SETTINGS } from '../../../storage/schemas/displaySettings';
 import { DOCUMENTS } from '../../../storage/schemas/document';
@@ -105,6 +106,7 @@ export const BACKUP_COLLECTIONS = [
     },
   }),
   defineCollection(PEDAL_SETTINGS),
+  defineCollection(TOOL_SETTINGS),
 ];
 
 export function findBackupCollection(name: string): BackupCollection | undefined {
