@@ -42,7 +42,8 @@ export type FrameCommand =
   | PageCommand
   /** A `scrollY` of `null` goes to the fragment of `url`. */
   | { type: 'showPage'; page: FetchedPage; url: string; scrollY: number | null }
-  | { type: 'moveWithinPage'; url: string; scrollY: number | null };
+  | { type: 'moveWithinPage'; url: string; scrollY: number | null }
+  | { type: 'focus' };
 
 export const frameMessageSchema = z.discriminatedUnion('type', [
   ...pageMessageSchema.options,

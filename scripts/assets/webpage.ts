@@ -3,7 +3,7 @@ import path from 'node:path';
 import { bundleClassicScript, getScriptHashSource } from '../bundleClassicScript';
 
 /** Hermes cannot turn a function back into text, so phones import their script as a string. */
-const PAGE_SCRIPT_PATH = 'build/generated/pageScript.json';
+export const PAGE_SCRIPT_PATH = 'build/generated/pageScript.json';
 
 /** The frame of the fetched page inherits this policy, and so may load only styles and media. */
 function createContentSecurityPolicy(script: string): string {

@@ -1,6 +1,7 @@
 import { test as baseTest, expect, type FrameLocator, type Page } from '@playwright/test';
 import { getChromiumLaunchOptions } from '../../scripts/chromium';
-import { openApp, selectTab } from './appActions';
+import { getButton, openApp, selectTab } from './appActions';
+import { InjectedPage } from './InjectedPage';
 import {
   LOOPBACK_ADDRESS,
   startLoopbackSite,
@@ -14,8 +15,14 @@ export const LOOPBACK_ONLY_LAUNCH_OPTIONS = getChromiumLaunchOptions([
   `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK_ADDRESS}`,
 ]);
 
-/** Adds `startSite`, whose sites close with the test. */
-export const test = baseTest.extend<{ startSite: (routes: SiteRoutes) => Promise<LoopbackSite> }>({
+interface WebFixtures {
+  /** The site closes with the test. */
+  startSite: (routes: SiteRoutes) => Promise<LoopbackSite>;
+  /** Loads `route` into `page` itself, and injects the phones' script. */
+  openLivePage: (route: SiteRoutes[string]) => Promise<InjectedPage>;
+}
+
+export const test = baseTest.extend<WebFixtures>({
   async startSite({ context }, use) {
     await use(async (routes) => {
       const site = await startLoopbackSite(routes);
@@ -23,13 +30,20 @@ export const test = baseTest.extend<{ startSite: (routes: SiteRoutes) => Promise
       return site;
     });
   },
+  async openLivePage({ page, startSite }, use) {
+    await use(async (route) => {
+      await page.goto((await startSite({ '/': route })).origin);
+      const livePage = new InjectedPage((expression) => page.evaluate(expression));
+      await livePage.injectScript();
+      return livePage;
+    });
+  },
 });
 
-/** Finds the sandboxed frame of the Reader if it is open, and otherwise of the Web tab. */
+/** Finds the sandboxed frame that is on the screen. A page that is still loading comes before it. */
 export function getWebpage(page: Page): FrameLocator {
   return page
-    .locator('iframe[title="Webpage"]')
-    .last()
+    .locator('iframe[title="Webpage"]:visible')
     .contentFrame()
     .locator('iframe')
     .last()
@@ -55,4 +69,18 @@ export async function browseTo(page: Page, address: string): Promise<void> {
   await selectTab(page, 'Web');
   await enterAddress(page, address);
   await expect(getReadingViewSwitch(page)).toBeEnabled();
+}
+
+export function getWebpageScrollY(page: Page): Promise<number> {
+  return getWebpage(page)
+    .locator('html')
+    .evaluate(() => window.scrollY);
+}
+
+/** Saves `address` through the Library's Import menu. */
+export async function importAddress(page: Page, address: string): Promise<void> {
+  await getButton(page, 'Import').click();
+  await getButton(page, 'Webpage address').click();
+  await enterAddress(page, address);
+  await expect(page.getByRole('dialog')).toBeHidden();
 }

@@ -38,14 +38,17 @@ export function showOverlay(page: Document, content: HTMLElement) {
   addStyles(root);
   root.append(container);
 
+  const { visibility } = body.style;
   const restoreViewport = applyDeviceWidth(page);
   documentElement.style.scrollbarWidth = 'none';
+  body.style.visibility = 'hidden';
   body.inert = true;
 
   function close(): void {
     host.remove();
     restoreViewport();
     documentElement.style.scrollbarWidth = '';
+    body.style.visibility = visibility;
     body.inert = false;
   }
   return { container, close };

@@ -4,12 +4,13 @@ import { getEventElement } from './elementTree';
 import { findScrollers } from './findScrollers';
 import { getScreenRect } from './readableArea';
 
-const FIELD_SELECTOR = 'input, textarea, select';
-const CONTROL_SELECTOR = 'a[href], button, summary, label, audio, video, [role="button"]';
+const FIELD_SELECTOR = 'input:not([type="checkbox"], [type="submit"]), textarea, select';
+const CONTROL_SELECTOR = 'a[href], button, input, summary, label, audio, video, [role="button"]';
 
-function isKeyForElement(element: HTMLElement, key: string): boolean {
-  if (element.isContentEditable || element.matches(FIELD_SELECTOR)) return true;
-  return (key === 'Enter' || key === ' ') && element.matches(CONTROL_SELECTOR);
+function isKeyForElement(element: HTMLElement, key: string, wasTapped: boolean): boolean {
+  if (element.isContentEditable || element.matches(FIELD_SELECTOR)) return !key.startsWith('Page');
+  // A pedal that sends Enter or Space must not press a control that has the focus from a tap.
+  return (key === 'Enter' || key === ' ') && element.matches(CONTROL_SELECTOR) && !wasTapped;
 }
 
 /** Sites also make plain elements clickable, which only their cursor reveals. */
@@ -40,10 +41,9 @@ export function observeWebpageInput(
     'keydown',
     (event) => {
       const element = getEventElement(event);
-      // A pedal that sends Enter or Space must not press a control that was last tapped.
-      const wasTapped = element.matches(CONTROL_SELECTOR) && element.contains(pressedElement);
+      const wasTapped = element.contains(pressedElement);
       if (event.key === 'Tab') pressedElement = null;
-      const key = isKeyForElement(element, event.key) && !wasTapped ? null : captureKey(event);
+      const key = isKeyForElement(element, event.key, wasTapped) ? null : captureKey(event);
       if (key !== null && event.isTrusted) onInput({ type: 'keyPressed', key });
       // Many sites go to their next article on the arrow keys that pedals send.
       if (event.defaultPrevented) event.stopPropagation();

@@ -160,3 +160,9 @@
     columns: auto;
   }
 }
+
+@media (max-height: 360px) {
+  .recipe-controls button {
+    display: none;
+  }
+}

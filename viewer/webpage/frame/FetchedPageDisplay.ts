@@ -25,9 +25,7 @@ export class FetchedPageDisplay {
   private requestedPage: FetchedPage | null = null;
   private zoom = 1;
 
-  constructor(private readonly postMessage: (message: FrameMessage) => void) {
-    window.addEventListener('focus', () => this.shownPage?.page.defaultView?.focus());
-  }
+  constructor(private readonly postMessage: (message: FrameMessage) => void) {}
 
   handleCommand(command: FrameCommand): void {
     if (command.type === 'showPage') {
@@ -37,6 +35,8 @@ export class FetchedPageDisplay {
       });
     } else if (command.type === 'moveWithinPage') {
       this.moveWithinPage(command);
+    } else if (command.type === 'focus') {
+      (this.shownPage?.page.defaultView ?? window).focus();
     } else {
       this.shownPage?.controller.handleCommand(command);
     }

@@ -36,7 +36,7 @@ export function FetchedPageHost(props: FetchedPageHostProps) {
       goBack: () => history.moveBy(-1),
       goForward: () => history.moveBy(1),
       postCommand: postToFrame,
-      focus: () => frameWindow.focus(),
+      focus: () => postToFrame({ type: 'focus' }),
     });
     return () => {
       window.removeEventListener('message', handleMessage);
