@@ -9,7 +9,8 @@ function measurePinch(touches: TouchList): { distance: number; center: Point } |
   const [first, second] = Array.from(touches);
   if (!first || !second) return null;
   return {
-    distance: Math.hypot(first.clientX - second.clientX, first.clientY - second.clientY),
+    // Client coordinates would change with the zoom of a scaled frame.
+    distance: Math.hypot(first.screenX - second.screenX, first.screenY - second.screenY),
     center: { x: (first.clientX + second.clientX) / 2, y: (first.clientY + second.clientY) / 2 },
   };
 }

@@ -49,7 +49,9 @@ export class ViewSequence {
     }
     const pageIndex = clampNumber(target.pageIndex, item.startPage, item.endPage);
     const steps = listViewSteps(item, settings, environment, pageIndex);
-    return createCursor(itemIndex, steps, findStepIndex(steps, pageIndex, target.passIndex));
+    const stepIndex = findStepIndex(steps, pageIndex, target.passIndex);
+    const isHalfTurned = target.isHalfTurned && steps[stepIndex + 1]?.view.kind === 'halves';
+    return createCursor(itemIndex, steps, isHalfTurned ? stepIndex + 1 : stepIndex);
   }
 
   /** `cursor` is `null` on an item without views: a webpage, or a document that did not open. */
@@ -91,8 +93,14 @@ export function getViewEntry({ view }: Cursor, target: ItemTarget): ViewEntry {
   return { at: 'scroll', scrollY: target.scrollY };
 }
 
-export function getReadingPosition({ visits }: Cursor, offset: ViewOffset): ReadingPosition {
+export function getReadingPosition({ view, visits }: Cursor, offset: ViewOffset): ReadingPosition {
   if (offset.kind === 'text') return offset;
   const { pageIndex = 0, passIndex = 0 } = visits[0] ?? {};
-  return { kind: 'page', pageIndex, passIndex, scrollY: offset.scrollY };
+  return {
+    kind: 'page',
+    pageIndex,
+    passIndex,
+    scrollY: offset.scrollY,
+    isHalfTurned: view.kind === 'halves',
+  };
 }

@@ -10,6 +10,8 @@ export const readingPositionSchema = z.discriminatedUnion('kind', [
     scrollY: z.number(),
     /** How many times the playing order has already shown this page. */
     passIndex: z.int().min(0),
+    /** Set while the top of the next page is already showing. */
+    isHalfTurned: z.boolean().optional(),
   }),
   z.object({ kind: z.literal('text'), anchor: z.string(), pageIndex: pageIndexSchema }),
   /** `scrollY` is in CSS pixels. */

@@ -123,6 +123,7 @@ export function ReaderOverlay({
             session={session}
             onFinish={(recordedOrder) => {
               onRecordingChange(false);
+              setAreBarsVisible(true);
               if (recordedOrder) editOrder(recordedOrder);
             }}
           />
