@@ -1,6 +1,7 @@
 import type { Book } from '../book/Book';
 import { ResourceUrls } from '../book/ResourceUrls';
 import { embedResources } from './embedResources';
+import { expandMathFences } from './expandMathFences';
 import { parseContent } from './parseContent';
 import { sanitizeContent } from './sanitizeContent';
 import { SectionText } from './SectionText';
@@ -53,6 +54,7 @@ export async function loadSectionFrame(
   const content = await parseContent(book, section);
   const viewport = content.querySelector('meta[name="viewport"]')?.getAttribute('content') ?? '';
   sanitizeContent(content);
+  expandMathFences(content);
   const text = new SectionText(content.body);
   const resources = new ResourceUrls(book.readResource);
   await embedResources(content, path, book, resources);

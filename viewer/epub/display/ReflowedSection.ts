@@ -16,14 +16,14 @@ import { ScrolledFlow } from './ScrolledFlow';
 import type { ScreenRelation, SectionCallbacks, SectionView } from './SectionView';
 import type { TextFlow } from './TextFlow';
 import { computeTextLayout, type TextLayout } from './textLayout';
-import { WideContent } from './WideContent';
+import { OversizedContent } from './OversizedContent';
 
 /** A chapter whose text is laid out for the screen and the font size. */
 export class ReflowedSection implements SectionView {
   offset = 0;
   private readonly writing: WritingSystem;
   private readonly links: LinkLayer;
-  private readonly wideContent: WideContent;
+  private readonly oversizedContent: OversizedContent;
   private flow: TextFlow;
   private layoutKey = '';
   /** Where the screen started when `offset` was set; `null` until this layout has been shown. */
@@ -38,7 +38,7 @@ export class ReflowedSection implements SectionView {
     adaptBookStyles(frame.document);
     this.writing = readWritingSystem(frame.document.body);
     this.links = new LinkLayer(frame, callbacks.onLinkPressed);
-    this.wideContent = new WideContent(frame.document.body, this.writing.isVertical);
+    this.oversizedContent = new OversizedContent(frame.document.body, this.writing.isVertical);
     this.flow = this.createFlow(view);
     element.addEventListener('scroll', callbacks.onScreenChange);
     element.addEventListener(
@@ -108,7 +108,7 @@ export class ReflowedSection implements SectionView {
     element.style.background = THEME_COLORS[view.theme].paper;
     setElementRect(frame.iframe, layout.frameRect);
     frame.viewerStyle.textContent = createReadingStyles(layout, writing, view.theme);
-    this.wideContent.shrinkToFit(layout.lineLengthPx);
+    this.oversizedContent.shrinkToFit(layout.columnSize);
     frame.document.documentElement.scrollTo(0, 0);
     this.links.measureLinks();
     return layout.isScrolled
