@@ -1,5 +1,5 @@
 import { useEffect, useLayoutEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 import type { ViewerHostProps } from '../../../ports/ViewerHost';
 import { convertToFileUri, isFileUri, STORAGE_ROOT } from '../files/nativePaths';
@@ -34,7 +34,10 @@ export function ViewerWebView(props: ViewerWebViewProps) {
 
   // Pedal keys go to the first responder on iOS, and to the focused view on Android.
   const focusIfInteractive = () => {
-    if (isInteractive) webViewRef.current?.requestFocus();
+    if (!isInteractive) return;
+    // Android would leave the keyboard of the Library's search field over the page.
+    Keyboard.dismiss();
+    webViewRef.current?.requestFocus();
   };
   useEffect(focusIfInteractive, [isInteractive]);
 

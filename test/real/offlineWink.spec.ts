@@ -1,0 +1,24 @@
+import { test } from '@playwright/test';
+import { createScorePdf } from '../fixtures/scorePdf';
+import { expectPage, importFiles, openApp, openDocument } from '../support/appActions';
+import { launchWithCamera } from '../support/cameraActions';
+import { requireDataDirectory } from '../support/externalData';
+import { enableGestures } from '../support/faceActions';
+import { buildProductionApp, installApp, startProductionSite } from '../support/productionSite';
+
+const resolveFacePath = requireDataDirectory('FACES_DIR');
+
+test('after one visit, a real wink turns a page with the server stopped', async () => {
+  await buildProductionApp();
+  const site = await startProductionSite();
+  await using browser = await launchWithCamera(resolveFacePath('camera/right-wink.mjpeg'));
+  const page = await browser.newPage({ permissions: ['camera'] });
+  await installApp(page, site).finally(site.stop);
+
+  await openApp(page, site.origin);
+  await importFiles(page, [await createScorePdf('Nocturne', 10)]);
+  await openDocument(page, 'Nocturne');
+  await enableGestures(page);
+
+  await expectPage(page, 2, 10);
+});
