@@ -57,7 +57,7 @@ export function guessLastPageColumn(
     const spans = column.numbers.flatMap((last, rowIndex) =>
       last === null ? [] : last - (firstPages.numbers[rowIndex] ?? Infinity),
     );
-    return getShare(spans, (span) => span >= 0 && span <= maxSpan) >= 0.9;
+    return getShare(spans, (span) => span >= 0 && span <= maxSpan) >= 0.75;
   });
 }
 

@@ -53,7 +53,8 @@ function readPageNumbers(row: IndexRow, mapping: ColumnMapping): PageNumbers | R
   const extent = parsePageCell(extentCell);
   if (!extent) return { reason: describeInvalidPageCell(extentCell) };
   const last = extent.last ?? (lastPageCell ? extent.first : pages.first + extent.first - 1);
-  return { first: pages.first, last };
+  // Generated indexes end a tune before the next one's page, even when that is its own page.
+  return { first: pages.first, last: last === pages.first - 1 ? pages.first : last };
 }
 
 function parseRow(row: IndexRow, options: IndexOptions): ParsedRow | Rejection {

@@ -27,7 +27,10 @@ function joinAdjacentRanges(
 
 /** Parses "5", "5-7" or consecutive parts such as "5,6,7". Returns `null` for anything else. */
 export function parsePageCell(cell: string): PageNumbers | null {
-  const text = cell.replace(PAGE_PREFIX_PATTERN, '').replace(ZERO_FRACTION_PATTERN, '');
+  const text = cell
+    .normalize('NFKC')
+    .replace(PAGE_PREFIX_PATTERN, '')
+    .replace(ZERO_FRACTION_PATTERN, '');
   return text.split(',').map(parseRange).reduce(joinAdjacentRanges);
 }
 
