@@ -81,7 +81,7 @@ export class FileUrlViewer {
     return z.array(z.unknown()).parse(await this.driver.evaluateExpression('viewerEvents'));
   }
 
-  private async sendCommand<Name extends CommandName>(
+  async sendCommand<Name extends CommandName>(
     name: Name,
     params: CommandParams<Name>,
   ): Promise<CommandResult<Name>> {
