@@ -12,7 +12,7 @@ import {
 } from './viewLayout';
 
 /** The margin that cropping leaves, as a fraction of the page. */
-const CROP_PADDING = 0.015;
+export const CROP_PADDING = 0.015;
 
 export interface ViewContent {
   view: PdfView;
@@ -39,8 +39,7 @@ export async function measureView(
   }
 
   async function getAnalyzedPage(pageIndex: number): Promise<AnalyzedPage> {
-    const { rowCosts } = await file.analyzePage(pageIndex, signal);
-    return { ...(await getGeometry(pageIndex)), rowCosts };
+    return { ...(await getGeometry(pageIndex)), ...(await file.analyzePage(pageIndex, signal)) };
   }
 
   const target = { size: targetSize, fit: view.fit };

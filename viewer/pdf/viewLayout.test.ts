@@ -7,7 +7,13 @@ const LANDSCAPE_SIZE = { width: 2400, height: 1200 };
 /** A 600 by 800 page that is printed everywhere except at `gapPct` of its height. */
 function createPage(pageIndex: number, gapPct = 50): AnalyzedPage {
   const rowCosts = Float32Array.from({ length: 800 }, (_, row) => (row === gapPct * 8 ? 0 : 1000));
-  return { pageIndex, size: { width: 600, height: 800 }, bounds: UNIT_RECT, rowCosts };
+  return {
+    pageIndex,
+    size: { width: 600, height: 800 },
+    bounds: UNIT_RECT,
+    contentBounds: UNIT_RECT,
+    rowCosts,
+  };
 }
 
 test('fit page shows the whole page', () => {

@@ -1,6 +1,7 @@
 import { clampNumber } from '../../protocol/numbers';
 import type { PageFit } from '../../protocol/viewer/views';
 import type { Point, Rect, Size } from '../geometry';
+import type { PageAnalysis } from './analysis/analyzePage';
 import { findCheapestRow } from './analysis/rowCosts';
 import { createPageRegion, type PageRegion } from './pageRegion';
 
@@ -12,9 +13,7 @@ export interface PageGeometry {
   bounds: Rect;
 }
 
-export interface AnalyzedPage extends PageGeometry {
-  rowCosts: Float32Array;
-}
+export type AnalyzedPage = PageGeometry & PageAnalysis;
 
 export interface LayoutTarget {
   /** The screen in device pixels, multiplied by the zoom. */
@@ -77,9 +76,12 @@ export function layOutSpread(
   };
 }
 
-/** Returns the gap between two systems that is nearest to the middle, as a fraction of the page. */
-export function findSplitY({ rowCosts }: Pick<AnalyzedPage, 'rowCosts'>): number {
-  return findCheapestRow(rowCosts, { minY: 0.3, preferredY: 0.5, maxY: 0.72 });
+/** Returns the gap between two systems nearest to the music's middle, as a fraction of the page. */
+export function findSplitY({ rowCosts, contentBounds }: PageAnalysis): number {
+  const toPageY = (fraction: number) => contentBounds.y + fraction * contentBounds.height;
+  // On a short page with a single system, the split may fall below the music.
+  const maxY = Math.max(toPageY(0.72), 0.72);
+  return findCheapestRow(rowCosts, { minY: toPageY(0.28), preferredY: toPageY(0.5), maxY });
 }
 
 /** Fits as many whole systems of `page` as possible into the top `heightPx` of the screen. */
