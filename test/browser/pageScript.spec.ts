@@ -11,7 +11,7 @@ import {
   SCROLL_LAYOUTS,
 } from '../fixtures/webpages';
 import { dragFingers, getClientRect } from '../support/readerActions';
-import { test } from '../support/webActions';
+import { expectAtTop, test } from '../support/webActions';
 
 const SCREEN = { width: 390, height: 750 };
 test.use({ viewport: SCREEN, isMobile: true, hasTouch: true });
@@ -77,7 +77,7 @@ for (const isReadingView of [false, true]) {
 
     await page.setViewportSize({ width: SCREEN.height, height: SCREEN.width });
 
-    await expect.poll(async () => Math.abs((await getClientRect(paragraph)).y)).toBeLessThan(2);
+    await expectAtTop(paragraph);
   });
 }
 
@@ -122,4 +122,13 @@ test('links do nothing while the Reader is locked', async ({ page, openLivePage 
   await page.getByRole('link').tap();
 
   expect(await page.evaluate(() => location.hash)).toBe('');
+});
+
+test('a page that is entered backwards starts at its end', async ({ page, openLivePage }) => {
+  const livePage = await openLivePage(createLinesPage('Lines'));
+
+  await livePage.configurePage({}, 'end');
+
+  expect(await page.evaluate(listReadableLines)).toContain(LINE_COUNT);
+  expect(await livePage.turnPage('forward')).toBe(false);
 });

@@ -15,7 +15,7 @@ import { listReadableLines } from '../fixtures/webpages';
 const BRIDGE_TOKEN = 'test-token';
 const MAX_TURN_COUNT = 500;
 
-const DEFAULT_OPTIONS: PageOptions = {
+export const DEFAULT_PAGE_OPTIONS: PageOptions = {
   isReadingView: false,
   isLocked: false,
   colors: {
@@ -66,7 +66,7 @@ export class InjectedPage {
   configurePage(options: Partial<PageOptions>, scrollTarget: ScrollTarget | null = null) {
     return this.sendCommand({
       type: 'configure',
-      options: { ...DEFAULT_OPTIONS, ...options },
+      options: { ...DEFAULT_PAGE_OPTIONS, ...options },
       scrollTarget,
     });
   }

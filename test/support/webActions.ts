@@ -1,4 +1,10 @@
-import { test as baseTest, expect, type FrameLocator, type Page } from '@playwright/test';
+import {
+  test as baseTest,
+  expect,
+  type FrameLocator,
+  type Locator,
+  type Page,
+} from '@playwright/test';
 import { getChromiumLaunchOptions } from '../../scripts/chromium';
 import { getButton, openApp, selectTab } from './appActions';
 import { InjectedPage } from './InjectedPage';
@@ -8,6 +14,7 @@ import {
   type LoopbackSite,
   type SiteRoutes,
 } from './loopbackSite';
+import { getClientRect } from './readerActions';
 
 /** Saved pages refer to their real sites. Unlike request routing, this also stops preconnects. */
 export const LOOPBACK_ONLY_LAUNCH_OPTIONS = getChromiumLaunchOptions([
@@ -75,6 +82,10 @@ export function getWebpageScrollY(page: Page): Promise<number> {
   return getWebpage(page)
     .locator('html')
     .evaluate(() => window.scrollY);
+}
+
+export async function expectAtTop(element: Locator): Promise<void> {
+  await expect.poll(async () => Math.abs((await getClientRect(element)).y)).toBeLessThan(2);
 }
 
 /** Saves `address` through the Library's Import menu. */

@@ -3,12 +3,10 @@ import { findFragmentTarget, findLinkUrl } from '../webpage/elementTree';
 import { getRootScroller } from '../webpage/readableArea';
 import { scrollByStep, setScrollTop } from '../webpage/scrollStep';
 import { buildElement } from './buildElement';
+import { fitMonospaceSheets } from './chords/monospaceSheets';
 import type { Article } from './extractArticle';
 import { convertOffset, type OffsetPair } from './offsetMap';
 import type { ReadingContent } from './ReadingContent';
-import { shrinkToFit } from './shrinkToFit';
-
-const MIN_SHEET_SCALE = 0.35;
 
 function getContentOffset(scroller: Element, element: Element): number {
   const isRoot = scroller === getRootScroller(scroller.ownerDocument);
@@ -56,10 +54,6 @@ export function createArticleView(article: Article, pageScroller: Element): Read
         scroller,
         target === 'end' ? scroller.scrollHeight : convertOffset(measureOffsets(), 'page', target),
       ),
-    updateLayout() {
-      for (const sheet of content.querySelectorAll<HTMLElement>('.monospace-sheet')) {
-        shrinkToFit(sheet, MIN_SHEET_SCALE);
-      }
-    },
+    updateLayout: () => fitMonospaceSheets(content),
   };
 }

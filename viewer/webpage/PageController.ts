@@ -58,13 +58,13 @@ export class PageController {
 
   handleCommand(command: PageCommand): void {
     if (command.type === 'turn') this.turnPage(command.requestId, command.step);
-    else this.applyOptions(command.options, command.scrollTarget);
+    if (command.type === 'configure') this.applyOptions(command.options, command.scrollTarget);
   }
 
   private turnPage(requestId: number, step: TurnStep): void {
     const didMove = this.view.turnPage(step);
     this.environment.postMessage({ type: 'turned', requestId, didMove });
-    if (didMove) this.position.recordPosition();
+    if (didMove) this.position.recordPositionAfterPaint();
   }
 
   private applyOptions(options: PageOptions, scrollTarget: ScrollTarget | null): void {

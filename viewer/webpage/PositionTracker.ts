@@ -49,6 +49,12 @@ export class PositionTracker {
     this.reportPosition(scroller);
   }
 
+  /** Measuring a long page takes milliseconds, which must not delay the frame that shows a turn. */
+  recordPositionAfterPaint(): void {
+    this.heldTarget = null;
+    requestAnimationFrame(() => setTimeout(() => this.recordPosition()));
+  }
+
   private getLayoutWidth(): number {
     return this.pageWindow.document.documentElement.clientWidth;
   }

@@ -1,6 +1,7 @@
+import type { Rect } from '../../protocol/geometry';
 import type { TurnStep } from '../../protocol/viewer/views';
 import { flashContinuationMarker } from '../continuationMarker';
-import { getReadableRect, getRootScroller, getVisibleRect } from './readableArea';
+import { getRootScroller, getVisibleRect } from './readableArea';
 import { getLineOverlap, getStepDistance } from './stepDistance';
 
 /** A smaller movement is rounding. */
@@ -37,26 +38,26 @@ function scrollToScreenOffset(scroller: Element, offset: number): void {
   if (Math.abs(remainder) >= MIN_MOVEMENT_PX) panVisualViewport(scroller.ownerDocument, remainder);
 }
 
-/**
- * Marks `contentY`, where reading continues. If a bar that appeared with the step covers it, scrolls
- * back until it is clear.
- */
-function revealContinuation(scroller: Element, contentY: number, isForward: boolean): void {
-  const getClientY = () => contentY - getScreenOffset(scroller) + getVisibleRect(scroller).y;
-  const { y, height } = getReadableRect(scroller);
+/** Returns how far to scroll so that the line at `clientY` is inside the readable area. */
+function getCorrection(clientY: number, { y, height }: Rect, isForward: boolean): number {
   const overlap = getLineOverlap(height);
-  const correction = isForward
-    ? Math.min(0, getClientY() - (y + overlap))
-    : Math.max(0, getClientY() - (y + height - overlap));
-  if (correction !== 0) scrollToScreenOffset(scroller, getScreenOffset(scroller) + correction);
-  flashContinuationMarker(scroller.ownerDocument, getClientY());
+  return isForward
+    ? Math.min(0, clientY - (y + overlap))
+    : Math.max(0, clientY - (y + height - overlap));
 }
 
-/** Returns `false` if `scroller` is already at that end. */
-export function scrollByStep(scroller: Element, { direction, scrollStepPct }: TurnStep): boolean {
+/**
+ * Returns `false` if `scroller` is already at that end. Content that may have sticky bars passes
+ * `measureReadableRect`.
+ */
+export function scrollByStep(
+  scroller: Element,
+  { direction, scrollStepPct }: TurnStep,
+  measureReadableRect = getVisibleRect,
+): boolean {
   const isForward = direction === 'forward';
   const visibleRect = getVisibleRect(scroller);
-  const readableRect = getReadableRect(scroller);
+  const readableRect = measureReadableRect(scroller);
   const distance = getStepDistance(scrollStepPct, visibleRect.height, readableRect.height);
 
   // A snap point would lengthen the step past unread lines, or undo it.
@@ -65,13 +66,22 @@ export function scrollByStep(scroller: Element, { direction, scrollStepPct }: Tu
   scrollToScreenOffset(scroller, startOffset + (isForward ? distance : -distance));
   if (Math.abs(getScreenOffset(scroller) - startOffset) < MIN_MOVEMENT_PX) return false;
 
-  const continuationY =
-    startOffset + readableRect.y - visibleRect.y + (isForward ? readableRect.height : 0);
-  revealContinuation(scroller, continuationY, isForward);
+  const startEdgeY = readableRect.y + (isForward ? readableRect.height : 0);
+  const getContinuationY = () => startEdgeY - (getScreenOffset(scroller) - startOffset);
+
+  /** Scrolls back if a bar that appeared with the step covers the next line. */
+  function revealContinuation(): void {
+    const correction = getCorrection(getContinuationY(), measureReadableRect(scroller), isForward);
+    if (Math.abs(correction) < MIN_MOVEMENT_PX) return;
+    scrollToScreenOffset(scroller, getScreenOffset(scroller) + correction);
+    flashContinuationMarker(scroller.ownerDocument, getContinuationY());
+  }
+
+  flashContinuationMarker(scroller.ownerDocument, getContinuationY());
+  revealContinuation();
   const endOffset = getScreenOffset(scroller);
   setTimeout(() => {
-    if (getScreenOffset(scroller) !== endOffset) return;
-    revealContinuation(scroller, continuationY, isForward);
+    if (getScreenOffset(scroller) === endOffset) revealContinuation();
   }, LATE_BAR_DELAY_MS);
   return true;
 }

@@ -20,3 +20,7 @@ export function isChordLine(line: string): boolean {
 export function isTablatureLine(line: string): boolean {
   return /^\s*[A-Ga-g][#b]?\s?[|:].*--/.test(line);
 }
+
+export function isMusicLine(line: string): boolean {
+  return isChordLine(line) || isTablatureLine(line);
+}

@@ -1,12 +1,12 @@
 import { buildElement } from '../buildElement';
+import { shrinkToFit } from '../shrinkToFit';
 import { listTextNodes } from '../text';
-import { isChordLine, isTablatureLine } from './chordNames';
+import { isChordLine, isMusicLine } from './chordNames';
+import { wrapSheet } from './wrapSheet';
 
 const MIN_MUSIC_LINE_COUNT = 2;
-
-function isMusicLine(line: string): boolean {
-  return isChordLine(line) || isTablatureLine(line);
-}
+const MIN_SHEET_SCALE = 0.75;
+const TAB_SIZE = 8;
 
 function isAlignedBySpaces(element: Element): boolean {
   const { whiteSpace, fontFamily } = getComputedStyle(element);
@@ -23,11 +23,34 @@ function findOutermostAlignedBlock(textNode: Text): HTMLElement | null {
   return block;
 }
 
-function renderSheet(lines: string[]): HTMLElement {
+function expandTabs(line: string): string {
+  return line
+    .split('\t')
+    .reduce((left, right) => left + ' '.repeat(TAB_SIZE - (left.length % TAB_SIZE)) + right);
+}
+
+function renderLines(sheet: HTMLElement, lines: string[]): void {
   const rows = lines.map((line) =>
     isChordLine(line) ? buildElement('span', 'chord', `${line}\n`) : `${line}\n`,
   );
-  return buildElement('pre', 'monospace-sheet', ...rows);
+  sheet.replaceChildren(...rows);
+}
+
+function createSheet(lines: string[]): HTMLElement {
+  const sheet = buildElement('pre', 'monospace-sheet');
+  sheet.dataset.unwrappedText = lines.join('\n');
+  return sheet;
+}
+
+/** Shrinks each sheet in `content` to its width. One that would become too small is wrapped. */
+export function fitMonospaceSheets(content: Element): void {
+  for (const sheet of content.querySelectorAll<HTMLElement>('.monospace-sheet')) {
+    const lines = sheet.dataset.unwrappedText?.split('\n') ?? [];
+    renderLines(sheet, lines);
+    if (shrinkToFit(sheet, MIN_SHEET_SCALE)) continue;
+    const columnWidth = sheet.scrollWidth / Math.max(...lines.map((line) => line.length));
+    renderLines(sheet, wrapSheet(lines, Math.max(1, Math.floor(sheet.clientWidth / columnWidth))));
+  }
 }
 
 /** Maps each block that aligns chords or tablature with spaces to its Reading view form. */
@@ -39,9 +62,9 @@ export function findMonospaceSheets(page: Document): Map<Element, HTMLElement> {
 
   const sheets = new Map<Element, HTMLElement>();
   for (const block of new Set(blocks)) {
-    const lines = block.innerText.split('\n').map((line) => line.trimEnd());
+    const lines = block.innerText.split('\n').map((line) => expandTabs(line.trimEnd()));
     const isSheet = lines.filter(isMusicLine).length >= MIN_MUSIC_LINE_COUNT;
-    if (isSheet && block.offsetHeight > 0) sheets.set(block, renderSheet(lines));
+    if (isSheet && block.offsetHeight > 0) sheets.set(block, createSheet(lines));
   }
   return sheets;
 }

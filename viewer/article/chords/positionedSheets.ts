@@ -33,6 +33,16 @@ function measureText(container: Element, chordElements: Element[]): PlacedText[]
   });
 }
 
+/** Wrapped lines would interleave with each other's chords, so the sheet is briefly widened. */
+function measureUnwrappedText(container: Element, chordElements: Element[]): PlacedText[] {
+  const { style } = container as HTMLElement;
+  const { minWidth } = style;
+  style.minWidth = 'max-content';
+  const items = measureText(container, chordElements);
+  style.minWidth = minWidth;
+  return items;
+}
+
 /** In a lesson's prose, chords stand beside the words and not above them. */
 function areChordsAboveLyrics(items: PlacedText[]): boolean {
   const chords = items.filter((item) => item.isChord);
@@ -68,7 +78,7 @@ export function findPositionedSheets(page: Document): Map<Element, HTMLElement> 
   if (!container || chordElements.length < MIN_CHORD_COUNT) return new Map();
   if (container.textContent.length > MAX_SHEET_LENGTH) return new Map();
 
-  const items = measureText(container, chordElements);
+  const items = measureUnwrappedText(container, chordElements);
   if (!areChordsAboveLyrics(items)) return new Map();
   const lines = readSheetLines(items).map(renderLine);
   return new Map([[container, buildElement('div', 'positioned-sheet', ...lines)]]);

@@ -1,5 +1,6 @@
 import type { Direction, TurnStep } from '../../../protocol/viewer/views';
 import type { ScrollTarget } from '../../../protocol/web/pageMessages';
+import { removeContinuationMarker } from '../../continuationMarker';
 import { scrollByStep, setScrollTop } from '../../webpage/scrollStep';
 import { buildElement } from '../buildElement';
 import type { ReadingContent } from '../ReadingContent';
@@ -87,6 +88,7 @@ export class RecipeView implements ReadingContent {
     this.slideIndex = index;
     this.updateLayout();
     setScrollTop(this.slideArea, 0);
+    removeContinuationMarker(this.element.ownerDocument);
   }
 
   private createTurnButton(label: string, direction: Direction): HTMLElement {

@@ -6,6 +6,7 @@ import { findFragmentTarget, findLinkUrl } from '../elementTree';
 import { findMainScroller } from '../findScrollers';
 import { PageController } from '../PageController';
 import { scrollToAnchor } from '../scrollAnchor';
+import { dismissBanner } from './dismissBanner';
 import { createSandboxedFrame } from './sandboxedFrame';
 import { parsePage, sanitizePage } from './sanitizePage';
 
@@ -44,8 +45,8 @@ export class FetchedPageDisplay {
 
   private async showPage(fetchedPage: FetchedPage, pageLocation: PageLocation): Promise<void> {
     this.requestedPage = fetchedPage;
-    const { root, isEmpty } = sanitizePage(fetchedPage);
-    if (isEmpty) {
+    const root = sanitizePage(fetchedPage);
+    if (!root) {
       this.postMessage({ type: 'pageEmpty' });
       return;
     }
@@ -68,6 +69,7 @@ export class FetchedPageDisplay {
     this.shownPage = { frame, page: pageWindow.document, controller };
     observeZoom(root, (factor) => this.setZoom(this.zoom * factor));
     pageWindow.addEventListener('click', (event) => this.followLink(event));
+    pageWindow.addEventListener('click', dismissBanner);
     this.moveWithinPage(pageLocation);
     controller.reportReady();
   }

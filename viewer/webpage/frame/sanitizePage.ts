@@ -14,11 +14,7 @@ const SANITIZER_CONFIG = {
 /** The elements whose ID can shadow a property of the document or of a form. */
 const CLOBBERING_TAG_PATTERN = /^(img|form|input|button|select|textarea|fieldset|output)$/i;
 
-export interface SanitizedPage {
-  root: HTMLElement;
-  /** The page has nothing to show, typically because a script would have drawn it. */
-  isEmpty: boolean;
-}
+const MAX_SCRIPT_NOTICE_LENGTH = 200;
 
 /** The result has no window, so it runs nothing and loads nothing. */
 export function parsePage({ format, content }: FetchedPage): Document {
@@ -58,12 +54,24 @@ function createBaseElement(page: Document, pageUrl: string): HTMLBaseElement {
   return base;
 }
 
-/** The result is a tree of nodes and not markup, so no second parser can read it differently. */
-export function sanitizePage(fetchedPage: FetchedPage): SanitizedPage {
+/** A page that a script draws is blank, or has only a notice that asks for JavaScript. */
+function hasContent(body: HTMLElement): boolean {
+  const text = body.textContent.trim();
+  if (text === '') return body.querySelector('img, svg, video') !== null;
+  return (
+    text.length > MAX_SCRIPT_NOTICE_LENGTH ||
+    !/enable.*javascript|javascript.*(enable|required)/is.test(text)
+  );
+}
+
+/**
+ * Returns the page's root element, or `null` if it has nothing to show. The result is never turned
+ * back into markup, so no second parser can read it differently.
+ */
+export function sanitizePage(fetchedPage: FetchedPage): HTMLElement | null {
   const page = parsePage(fetchedPage);
   const { documentElement: root, head, body } = page;
   const base = createBaseElement(page, fetchedPage.url);
-  const fallbackText = Array.from(body.querySelectorAll('noscript'), (node) => node.textContent);
   applyScriptlessMarkup(page);
 
   const purifier = createDOMPurify(window);
@@ -75,7 +83,5 @@ export function sanitizePage(fetchedPage: FetchedPage): SanitizedPage {
   });
   purifier.sanitize(root, SANITIZER_CONFIG);
   head.prepend(base);
-
-  const hasOwnText = body.textContent.trim().length > fallbackText.join('').trim().length;
-  return { root, isEmpty: !hasOwnText && !body.querySelector('img') };
+  return hasContent(body) ? root : null;
 }

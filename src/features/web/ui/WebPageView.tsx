@@ -49,12 +49,15 @@ export function WebPageView({
     [client, dialogs],
   );
 
-  // A page that has loaded stays readable offline. Otherwise the host mounts, and so loads the
-  // page, when the connection returns.
-  const isOffline = !isOnline && (shownPage === null || failure !== null);
+  useEffect(() => {
+    if (isOnline && client.state.getState().failure) client.transport?.reloadPage();
+  }, [client, isOnline]);
+
+  // A page that has loaded stays readable offline. The host loads the first page when it mounts.
+  const isAwaitingConnection = !isOnline && shownPage === null;
 
   function renderCover() {
-    if (isOffline) return <OfflineCard />;
+    if (isAwaitingConnection || (!isOnline && failure)) return <OfflineCard />;
     if (isBackendMissing) return <BackendRequiredCard />;
     if (failure) return <PageFailureCard client={client} url={url} failure={failure} />;
     return !shownPage && loadProgress < 1 ? <LoadingState label="Opening the page" /> : null;
@@ -64,7 +67,7 @@ export function WebPageView({
   return (
     <Column fill>
       <Column fill style={failure !== null && styles.hidden}>
-        {!isOffline && !isBackendMissing && (
+        {!isAwaitingConnection && !isBackendMissing && (
           <WebPageHost {...client.hostCallbacks} credentials={credentials} />
         )}
       </Column>
