@@ -3,9 +3,10 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
+import { phoneLintRules } from './scripts/phoneLintRules.mjs';
 
 export default defineConfig(
-  globalIgnores(['build', 'dist', '.cache', 'android', 'ios', 'test-results']),
+  globalIgnores(['**/build', 'vendor', 'dist', '.cache', 'android', 'ios', 'test-results']),
   js.configs.recommended,
   { files: ['**/*.js', '**/*.mjs'], languageOptions: { globals: globals.node } },
   {
@@ -49,6 +50,7 @@ export default defineConfig(
       ],
     },
   },
+  phoneLintRules,
   // The Detox package has its own dependencies, which `npm ci` does not install.
   { files: ['detox/**'], extends: [tseslint.configs.disableTypeChecked] },
 );

@@ -1,7 +1,9 @@
 /** Platform-independent logic, in plain Node.js. */
 const logicProject = {
   displayName: 'logic',
-  roots: ['src', 'viewer', 'protocol', 'ink', 'bench'].map((name) => `<rootDir>/${name}`),
+  roots: ['src', 'viewer', 'protocol', 'ink', 'bench', 'scripts'].map(
+    (name) => `<rootDir>/${name}`,
+  ),
   testMatch: ['**/*.test.ts'],
   // clipper2-ts is published only as an ES module.
   transformIgnorePatterns: ['/node_modules/(?!clipper2-ts/)'],

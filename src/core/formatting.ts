@@ -3,6 +3,11 @@ export function formatCount(count: number, singularNoun: string): string {
   return `${count.toLocaleString('en-US')} ${singularNoun}${count === 1 ? '' : 's'}`;
 }
 
+const DATE_FORMAT = new Intl.DateTimeFormat(undefined, {
+  day: 'numeric',
+  month: 'short',
+  year: 'numeric',
+});
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 const DAY_MS = 24 * HOUR_MS;
@@ -15,5 +20,5 @@ export function formatTimeAgo(isoTime: string, nowMs = Date.now()): string {
   if (elapsedMs < HOUR_MS) return `${formatCount(Math.floor(elapsedMs / MINUTE_MS), 'minute')} ago`;
   if (elapsedMs < DAY_MS) return `${formatCount(Math.floor(elapsedMs / HOUR_MS), 'hour')} ago`;
   if (elapsedMs < 7 * DAY_MS) return `${formatCount(Math.floor(elapsedMs / DAY_MS), 'day')} ago`;
-  return time.toLocaleDateString(undefined, { day: 'numeric', month: 'short', year: 'numeric' });
+  return DATE_FORMAT.format(time);
 }

@@ -58,6 +58,7 @@ export function ScreenScrollView({ children }: { children: ReactNode }) {
   const padding = useScreenPadding();
   return (
     <ScrollView
+      testID="screen-scroll-view"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.scrollContent, { paddingHorizontal: padding }]}
     >

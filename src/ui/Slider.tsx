@@ -70,6 +70,7 @@ export function Slider({
     >
       <View aria-hidden>
         <CommunitySlider
+          testID={`${label} slider`}
           value={value}
           minimumValue={min}
           maximumValue={max}

@@ -34,6 +34,8 @@ export function Sheet({
   const isCompact = useSizeClass() === 'compact';
   return (
     <Column
+      testID="sheet"
+      collapsable={false}
       style={[
         styles.sheet,
         { backgroundColor: colors.surface },
