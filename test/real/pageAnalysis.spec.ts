@@ -78,7 +78,12 @@ function cutsNotehead(mask: PrintMask, crop: Rect): boolean {
 
 test('98 % of splits cross no staff, and no crop cuts a note', async () => {
   test.slow();
-  const pages: { name: string; crossesStaff: boolean; cutsNote: boolean }[] = [];
+  const pages: {
+    name: string;
+    crossesStaff: boolean;
+    hasStaffInMiddle: boolean;
+    cutsNote: boolean;
+  }[] = [];
   for (const [title, firstPage, lastPage] of SCORES) {
     for (let pageNumber = firstPage; pageNumber <= lastPage; pageNumber++) {
       const png = renderWithPoppler(
@@ -95,6 +100,7 @@ test('98 % of splits cross no staff, and no crop cuts a note', async () => {
       pages.push({
         name: `${title} page ${pageNumber}`,
         crossesStaff: crossesStaff(mask, Math.floor(findSplitY(analysis) * mask.height)),
+        hasStaffInMiddle: crossesStaff(mask, Math.floor(mask.height / 2)),
         cutsNote: cutsNotehead(mask, expandRect(analysis.contentBounds, CROP_PADDING)),
       });
     }
@@ -102,6 +108,8 @@ test('98 % of splits cross no staff, and no crop cuts a note', async () => {
 
   const crossedPages = pages.filter((page) => page.crossesStaff).map((page) => page.name);
   console.log(`${crossedPages.length} of ${pages.length} splits cross a staff`, crossedPages);
+  // The control: the detector must catch a naive split through the middle.
+  expect(pages.filter((page) => page.hasStaffInMiddle).length / pages.length).toBeGreaterThan(0.15);
   expect(crossedPages.length / pages.length).toBeLessThanOrEqual(0.02);
   expect(pages.filter((page) => page.cutsNote)).toEqual([]);
 });

@@ -1,7 +1,11 @@
 import type { Database } from '../../storage/Database';
 import { DOCUMENTS, type DocumentRecord } from '../../storage/schemas/document';
 import { parsePositionFields, type ReadingPosition } from '../../storage/schemas/readingPosition';
-import { selectSetListItems, SET_LIST_ITEMS } from '../../storage/schemas/setList';
+import {
+  selectSetListItems,
+  SET_LIST_ITEMS,
+  type SetListItem,
+} from '../../storage/schemas/setList';
 
 /** An inclusive range of pages in one document: a set list item, or the whole document. */
 export interface ReadingItem {
@@ -24,10 +28,26 @@ export interface ReadingPlan {
   startPosition: ReadingPosition | null;
 }
 
-function createDocumentItem(document: DocumentRecord): ReadingItem {
-  const { id, title, type, url } = document;
-  const pageCount = document.pageCount ?? 1;
-  return { id, title, documentId: id, type, url, pageCount, startPage: 0, endPage: pageCount - 1 };
+type ItemFields = Pick<SetListItem, 'id' | 'documentId' | 'title' | 'startPage' | 'endPage'>;
+
+/** An item whose document record is unreadable stays in its set, where it becomes a card. */
+function createItem(
+  database: Database,
+  { id, documentId, title, startPage, endPage }: ItemFields,
+): ReadingItem {
+  const document = database.getCollection(DOCUMENTS).getRecord(documentId);
+  const pageCount = document?.pageCount ?? 1;
+  const lastPage = Math.min(endPage ?? Infinity, pageCount - 1);
+  return {
+    id,
+    documentId,
+    title: title ?? document?.title ?? 'Missing document',
+    type: document?.type ?? 'pdf',
+    url: document?.url ?? null,
+    pageCount,
+    startPage: Math.min(startPage, lastPage),
+    endPage: lastPage,
+  };
 }
 
 function getSavedPosition(document: DocumentRecord): ReadingPosition {
@@ -50,7 +70,15 @@ export function planDocument(
   const startPosition = position ?? getSavedPosition(document);
   return {
     setListId: null,
-    items: [createDocumentItem(document)],
+    items: [
+      createItem(database, {
+        id: documentId,
+        documentId,
+        title: null,
+        startPage: 0,
+        endPage: null,
+      }),
+    ],
     startItemIndex: 0,
     startPosition,
   };
@@ -67,22 +95,7 @@ export function planSetList(
     database.getCollection(SET_LIST_ITEMS).getRecords(),
     setListId,
   );
-  const items = setListItems.map(({ id, documentId, title, startPage, endPage }): ReadingItem => {
-    // An item whose document record is unreadable stays in the set, where it becomes a card.
-    const document = database.getCollection(DOCUMENTS).getRecord(documentId);
-    const pageCount = document?.pageCount ?? 1;
-    const lastPage = Math.min(endPage ?? Infinity, pageCount - 1);
-    return {
-      id,
-      documentId,
-      title: title ?? document?.title ?? 'Missing document',
-      type: document?.type ?? 'pdf',
-      url: document?.url ?? null,
-      pageCount,
-      startPage: Math.min(startPage, lastPage),
-      endPage: lastPage,
-    };
-  });
+  const items = setListItems.map((item) => createItem(database, item));
   if (items.length === 0) return null;
   const startItemIndex = items.findIndex((item) => item.id === startItemId);
   const startPosition = startItemIndex >= 0 ? (position ?? null) : null;

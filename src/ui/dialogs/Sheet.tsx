@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
@@ -32,6 +32,21 @@ export function Sheet({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isCompact = useSizeClass() === 'compact';
+  // On a phone in landscape, the keyboard leaves no room between a fixed header and footer.
+  const scrollsAsWhole = useWindowDimensions().height < 500 && !hasOwnScrolling;
+  const header = (
+    <Row gap="sm" style={styles.header}>
+      <AppText role="heading" aria-level={2} variant="title" numberOfLines={3} style={styles.title}>
+        {title}
+      </AppText>
+      <IconButton icon={X} label="Close" color="textMuted" onPress={onClose} />
+    </Row>
+  );
+  const footerRow = footer ? (
+    <Row gap="md" wrap style={styles.footer}>
+      {footer}
+    </Row>
+  ) : null;
   return (
     <Column
       testID="sheet"
@@ -42,30 +57,25 @@ export function Sheet({
         isCompact ? [styles.bottomSheet, { paddingBottom: insets.bottom }] : { maxWidth },
       ]}
     >
-      <Row gap="sm" style={styles.header}>
-        <AppText
-          role="heading"
-          aria-level={2}
-          variant="title"
-          numberOfLines={3}
-          style={styles.title}
-        >
-          {title}
-        </AppText>
-        <IconButton icon={X} label="Close" color="textMuted" onPress={onClose} />
-      </Row>
-      {hasOwnScrolling ? (
-        children
-      ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
+      {scrollsAsWhole ? (
+        <ScrollView keyboardShouldPersistTaps="handled">
+          {header}
+          <View style={styles.content}>{children}</View>
+          {footerRow}
         </ScrollView>
+      ) : (
+        <>
+          {header}
+          {hasOwnScrolling ? (
+            children
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          )}
+          {footerRow}
+        </>
       )}
-      {footer ? (
-        <Row gap="md" wrap style={styles.footer}>
-          {footer}
-        </Row>
-      ) : null}
     </Column>
   );
 }
