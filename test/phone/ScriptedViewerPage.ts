@@ -9,6 +9,7 @@ import type { WebView } from './doubles/reactNativeWebView';
 
 export const PAGE_COUNT = 10;
 
+const EMPTY_IMAGE_URI = 'data:image/png;base64,';
 const TOP_OFFSET = { kind: 'scroll', scrollY: 0 } as const;
 
 /** Answers over a WebView's bridge as the viewer does for documents of `PAGE_COUNT` pages. */
@@ -25,6 +26,9 @@ export class ScriptedViewerPage {
         throw new Error(`Document ${documentId} is not open`);
       return [];
     },
+    renderPageImage: () => ({ dataUri: EMPTY_IMAGE_URI, widthPx: 595, heightPx: 842 }),
+    getPdfPageSize: () => ({ width: 595, height: 842 }),
+    renderBackdrop: ({ bounds }) => ({ dataUri: EMPTY_IMAGE_URI, bounds }),
     showView: () => TOP_OFFSET,
     turnView: ({ adjacentView }) =>
       adjacentView ? { outcome: 'showedAdjacentView', offset: TOP_OFFSET } : { outcome: 'atEdge' },

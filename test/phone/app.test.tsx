@@ -1,15 +1,12 @@
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 import { AppRegistry, Linking } from 'react-native';
-import { createPhoneServices } from '../../src/adapters/phone/createPhoneServices';
-import { createApp } from '../../src/app/createApp';
-import { waitForNextTask } from '../contracts/ContractCase';
 import { FRAME_INTERVAL_MS } from '../faces/faceScripts';
+import { expectPage, launchWithScore, performAction, pressControl } from './appActions';
 import { nativeModules } from './doubles/nativeModules';
 import type { PhonePlatform } from './doubles/reactNativeFs';
 import { createNativeFrame, type ClosedEyes } from './nativeFaceFrames';
 import { PhoneDevice, PLATFORMS } from './PhoneDevice';
-import { PAGE_COUNT } from './ScriptedViewerPage';
 
 /** Returns the component that index.js registers under the name that the native projects start. */
 function loadEntryPoint(): ComponentType {
@@ -21,37 +18,22 @@ function loadEntryPoint(): ComponentType {
   return getComponent() as ComponentType;
 }
 
-function renderApp(App = createApp(createPhoneServices())): void {
-  // A string outside <Text> is harmless in a browser, but an error on a phone.
-  render(<App />, { unstable_validateStringsRenderedWithinText: true });
-}
-
-async function expectPage(pageNumber: number): Promise<void> {
-  expect(await screen.findByText(`Page ${pageNumber} of ${PAGE_COUNT}`)).toBeOnTheScreen();
-}
-
-/** Imports a score with "Open with", opens it, and switches gestures on. */
 async function startReading(device: PhoneDevice, App?: ComponentType): Promise<void> {
-  device.sendFiles([{ name: 'Sonata.pdf', text: '%PDF-1.7' }]);
-  renderApp(App);
-  fireEvent.press(await screen.findByText('Sonata'));
+  await launchWithScore(device, App);
+  await pressControl('Sonata');
   await expectPage(1);
-  await act(async () => {
-    fireEvent.press(screen.getByRole('switch', { name: 'Gestures' }));
-    await waitForNextTask();
-  });
+  await pressControl('Gestures');
 }
 
 /** Emits native frames of a face that rests for 2 s, closes the eyes for 0.5 s, and rests again. */
 async function closeEyes(platform: PhonePlatform, closedEyes: ClosedEyes): Promise<void> {
-  await act(async () => {
+  await performAction(() => {
     for (let timestamp = FRAME_INTERVAL_MS; timestamp < 3000; timestamp += FRAME_INTERVAL_MS) {
       const isClosing = timestamp > 2000 && timestamp < 2500;
       nativeModules.FaceTracker.onFrame.emit(
         createNativeFrame(platform, timestamp, isClosing ? closedEyes : {}),
       );
     }
-    await waitForNextTask();
   });
 }
 
@@ -64,7 +46,7 @@ test("the entry point's app sends a turn command to the WebView for a right wink
   expect(device.getViewerPage().getReceivedParams('turnView')).toMatchObject([
     { direction: 'forward', adjacentView: { pageIndex: 1 } },
   ]);
-}, 120_000);
+});
 
 describe.each(PLATFORMS)('on %s', (platform) => {
   let device: PhoneDevice;
@@ -108,7 +90,7 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     await startReading(device);
 
     expect(screen.getByText('Camera access is needed for hands-free turning')).toBeOnTheScreen();
-    fireEvent.press(screen.getByRole('button', { name: /^Open .*settings$/i }));
+    await pressControl('Open Settings');
 
     expect(openSettings).toHaveBeenCalledTimes(1);
   });

@@ -16,5 +16,6 @@ AppState.addEventListener = (_type, listener) =>
 
 // React Native loads its components lazily, so with a cold cache a render includes their transform.
 configure({ asyncUtilTimeout: 25_000 });
+jest.setTimeout(120_000);
 
 afterAll(() => rmSync(mockFileSystem.rootDirectory, { recursive: true, force: true }));

@@ -8,8 +8,11 @@ module.exports = {
   resolver: '<rootDir>/test/phone/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/phone/installDoubles.ts'],
-  transform: { '\\.mjs$': 'babel-jest' },
+  // Metro handles `import()` itself, so the preset leaves it untransformed.
+  transform: {
+    '\\.(m?js|tsx?)$': ['babel-jest', { plugins: ['@babel/plugin-transform-dynamic-import'] }],
+  },
   transformIgnorePatterns: [
-    'node_modules/(?!([^/]*react-native|@[^/]+/react-native|@react-navigation|@exodus|react-freeze|standard-navigation))',
+    'node_modules/(?!([^/]*react-native|@[^/]+/react-native|@react-navigation|@exodus|clipper2-ts|react-freeze|standard-navigation))',
   ],
 };
