@@ -26,6 +26,12 @@ const REFUSED_FILES: [description: string, ViewerErrorCode, () => Promise<Buffer
     () => createZip({ ...BOOK_FILES, 'META-INF/encryption.xml': AES_ENCRYPTION_XML }),
   ],
   [
+    'a book with undeclared DRM',
+    'drmProtected',
+    () =>
+      createZip({ ...BOOK_FILES, 'rights.xml': '<kdrm/>', 'EPUB/chapter1.xhtml': 'ciphertext' }),
+  ],
+  [
     'an archive that expands to 600 MiB',
     'archiveTooLarge',
     () => createBookWithDeclaredSize(600 * MIB),
@@ -63,6 +69,12 @@ export function defineOpeningTests(suite: ViewerSuite): void {
     const buffer = await createZip(Object.fromEntries(entries));
 
     expect(await suite.openFile({ buffer })).toEqual({ title: 'Book', pageCount: 1 });
+  });
+
+  test('an unencrypted book with a rights file opens', async () => {
+    const buffer = await createZip({ ...BOOK_FILES, 'rights.xml': '<kdrm/>' });
+
+    expect(await suite.openFile({ buffer })).toMatchObject({ title: 'Book' });
   });
 
   test('a book opens without groupBy, as on iOS 16', async () => {

@@ -1,5 +1,6 @@
 import {
   BlobReader,
+  Uint8ArrayReader,
   Uint8ArrayWriter,
   ZipReader,
   type FileEntry,
@@ -9,7 +10,10 @@ import { ViewerError } from '../../../protocol/viewer/ViewerError';
 const MIB = 2 ** 20;
 const MAX_ENTRY_COUNT = 20_000;
 const MAX_EXPANDED_BYTES = 512 * MIB;
+const MAX_RESOURCE_BYTES = 64 * MIB;
 const MAX_TEXT_BYTES = 16 * MIB;
+/** Each read from a Blob is a round trip to another process, so a small book is read at once. */
+const MAX_IN_MEMORY_BYTES = 8 * MIB;
 const CONTAINER_PATH = 'META-INF/container.xml';
 
 /** Deflate barely grows its input, so such an entry understates what it expands to. */
@@ -17,9 +21,18 @@ function hasFalseSize({ compressedSize, uncompressedSize }: FileEntry): boolean 
   return compressedSize > 2 * uncompressedSize + 1024;
 }
 
+function assertEntrySize(entry: FileEntry | undefined, maxBytes: number): void {
+  if (entry && entry.uncompressedSize > maxBytes)
+    throw new ViewerError('archiveTooLarge', `"${entry.filename}" exceeds ${maxBytes} bytes`);
+}
+
 /** The limits apply to declared sizes. zip.js stops reading an entry that outgrows its own. */
 async function listEntries(blob: Blob): Promise<FileEntry[]> {
-  const reader = new ZipReader(new BlobReader(blob), { useWebWorkers: false });
+  const source =
+    blob.size <= MAX_IN_MEMORY_BYTES
+      ? new Uint8ArrayReader(new Uint8Array(await blob.arrayBuffer()))
+      : new BlobReader(blob);
+  const reader = new ZipReader(source, { useWebWorkers: false });
   const entries: FileEntry[] = [];
   let entryCount = 0;
   let expandedBytes = 0;
@@ -36,7 +49,7 @@ async function listEntries(blob: Blob): Promise<FileEntry[]> {
   return entries;
 }
 
-/** The files of an EPUB. Each is read from the Blob on demand. */
+/** The files of an EPUB. Each is inflated on demand. */
 export class Archive {
   constructor(private readonly entries: Map<string, FileEntry>) {}
 
@@ -45,14 +58,14 @@ export class Archive {
   }
 
   assertTextSize(path: string): void {
-    const sizeBytes = this.findEntry(path)?.uncompressedSize ?? 0;
-    if (sizeBytes > MAX_TEXT_BYTES)
-      throw new ViewerError('archiveTooLarge', `"${path}" expands to ${sizeBytes} bytes`);
+    assertEntrySize(this.findEntry(path), MAX_TEXT_BYTES);
   }
 
   /** Resolves to `null` if there is no such entry. */
   async readBytes(path: string): Promise<Uint8Array<ArrayBuffer> | null> {
-    return (await this.findEntry(path)?.getData(new Uint8ArrayWriter())) ?? null;
+    const entry = this.findEntry(path);
+    assertEntrySize(entry, MAX_RESOURCE_BYTES);
+    return (await entry?.getData(new Uint8ArrayWriter())) ?? null;
   }
 
   /** EPUB allows UTF-8 and UTF-16. Unlike `Blob.text`, `FileReader` decodes both. */

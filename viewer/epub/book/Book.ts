@@ -2,7 +2,7 @@ import { ViewerError } from '../../../protocol/viewer/ViewerError';
 import type { DocumentSource } from '../../DocumentSource';
 import { openArchive, type Archive } from './Archive';
 import { readBookPackage, type BookPackage } from './bookPackage';
-import { deobfuscateBytes, readObfuscations } from './encryption';
+import { deobfuscateBytes, readObfuscations, rejectUndeclaredDrm } from './encryption';
 import { estimatePageCount, PageMap } from './PageMap';
 import { ResourceUrls, type ReadResource } from './ResourceUrls';
 import { Stylesheets } from './Stylesheets';
@@ -29,6 +29,7 @@ async function readBook({ documentId, blob }: DocumentSource): Promise<Book> {
   const archive = await openArchive(blob);
   const obfuscations = await readObfuscations(archive);
   const bookPackage = await readBookPackage(archive);
+  await rejectUndeclaredDrm(archive, bookPackage.sections);
   for (const { path } of bookPackage.sections) archive.assertTextSize(path);
   if (!bookPackage.sections.some(({ path }) => archive.findEntry(path)))
     throw new Error('The archive holds no item of the spine');

@@ -1,8 +1,11 @@
 import { EPUB, type ManifestItem, type TocItem } from 'foliate-js/epub.js';
+import { ViewerError } from '../../../protocol/viewer/ViewerError';
 import type { Archive } from './Archive';
 import { resolvePath, resolveReference, type BookReference } from './bookPaths';
 import { installGroupByPolyfill } from './groupByPolyfill';
 
+/** Of the manifest and the spine together. foliate-js matches them in quadratic time. */
+const MAX_PACKAGE_ITEM_COUNT = 25_000;
 const RIGHT_TO_LEFT_LANGUAGE_PATTERN = /^(ar|ckb|dv|fa|he|ps|sd|ug|ur|yi)(-|$)/i;
 
 export interface BookFile {
@@ -60,11 +63,19 @@ function flattenContents(items: TocItem[], depth: number): ContentsEntry[] {
   });
 }
 
+async function readPackageFile(archive: Archive, href: string): Promise<string | null> {
+  const xml = await archive.readText(resolvePath(href));
+  const itemCount = xml?.match(/[<:]item/g)?.length ?? 0;
+  if (itemCount > MAX_PACKAGE_ITEM_COUNT)
+    throw new ViewerError('archiveTooLarge', `"${href}" lists ${itemCount} items`);
+  return xml;
+}
+
 /** The only module that uses foliate-js. */
 export async function readBookPackage(archive: Archive): Promise<BookPackage> {
   installGroupByPolyfill();
   const epub = await new EPUB({
-    loadText: (href) => archive.readText(resolvePath(href)),
+    loadText: (href) => readPackageFile(archive, href),
     getSize: (href) => archive.findEntry(resolvePath(href))?.uncompressedSize ?? 0,
   }).init();
   const { identifier = '', title = '', language: languages } = epub.metadata;

@@ -1,5 +1,6 @@
 import { ViewerError } from '../../../protocol/viewer/ViewerError';
 import type { Archive } from './Archive';
+import type { BookFile } from './bookPackage';
 import { resolvePath } from './bookPaths';
 
 /** Font obfuscation XORs the start of a file with a key that derives from the book's identifier. */
@@ -9,6 +10,7 @@ export interface Obfuscation {
   deriveKey: (identifiers: string[]) => Uint8Array | Promise<Uint8Array>;
 }
 
+const RIGHTS_FILE_PATHS = ['rights.xml', 'META-INF/rights.xml', 'META-INF/sinf.xml'];
 const UUID_PATTERN = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/i;
 
 const IDPF_OBFUSCATION: Obfuscation = {
@@ -47,6 +49,18 @@ export async function readObfuscations(archive: Archive): Promise<Map<string, Ob
       return [resolvePath(uri), obfuscation];
     }),
   );
+}
+
+/** Kobo encrypts chapters without listing them. Unprotected books may have a rights file too. */
+export async function rejectUndeclaredDrm(archive: Archive, sections: BookFile[]): Promise<void> {
+  const chapter = sections.find(({ mediaType }) => mediaType.includes('html'));
+  if (!chapter || !RIGHTS_FILE_PATHS.some((path) => archive.findEntry(path))) return;
+  const markup = await archive.readText(chapter.path);
+  if (markup && !/<html/i.test(markup))
+    throw new ViewerError(
+      'drmProtected',
+      `The book has a rights file, and "${chapter.path}" is not HTML`,
+    );
 }
 
 /** Restores `bytes` in place. */
