@@ -74,11 +74,13 @@ export function defineContentTests(suite: ViewerSuite): void {
     });
   }
 
-  test('the text of a scrolling box is not cut off', async () => {
-    await suite.showChapter(`<div style="overflow: auto">${createProse(1, 80)}</div>`);
+  for (const style of ['overflow: auto', 'overflow: hidden', 'display: inline-block']) {
+    test(`the text of a long box with ${style} is not cut off`, async () => {
+      await suite.showChapter(`<div style="${style}">${createProse(1, 80)}</div>`);
 
-    expect((await suite.viewer.readToEdge()).skippedTexts).toEqual([]);
-  });
+      expect((await suite.viewer.readToEdge()).skippedTexts).toEqual([]);
+    });
+  }
 
   test('a chapter that is nested too deeply becomes a notice that one can turn past', async () => {
     const nestedBody = `${'<div>'.repeat(3000)}Text${'</div>'.repeat(3000)}`;

@@ -5,33 +5,60 @@ const MAX_PASS_COUNT = 3;
 const SHRINK_RESERVE = 0.94;
 /** Below this size a table also breaks its words. */
 const MIN_TABLE_FONT_SIZE_PX = 10;
+const CONTAINER_SELECTOR = 'div, p, pre, section, article, aside, blockquote, figure, ol, ul, dl';
 
 /** An inline ancestor has no client width. */
 function getContainingWidth({ parentElement }: Element): number {
   return parentElement ? parentElement.clientWidth || getContainingWidth(parentElement) : Infinity;
 }
 
-/** Shrinks tables and formulas that cannot wrap, so that no part of them is off the screen. */
+/** A browser never divides an inline block or a clipping box between columns. */
+function isUnbreakable(element: Element): boolean {
+  const { display, overflow } = getComputedStyle(element);
+  return display.startsWith('inline-') || overflow.includes('hidden');
+}
+
+/** Adjusts boxes that are larger than a column, so that no part of them is off the screen. */
 export class OversizedContent {
-  private readonly elements: HTMLElement[];
+  private readonly unbreakableBoxes: HTMLElement[];
+  private readonly shrinkableBoxes: HTMLElement[];
   private readonly originalStyles = new Map<HTMLElement, string>();
 
   constructor(
     body: Element,
     private readonly isVertical: boolean,
   ) {
-    const candidates = body.querySelectorAll<HTMLElement>(':is(table, math):not(table *)');
     // An element in an unknown namespace has no inline style.
-    this.elements = Array.from(candidates).filter((element) => 'style' in element);
+    const selectElements = (selector: string) =>
+      Array.from(body.querySelectorAll<HTMLElement>(selector)).filter(
+        (element) => 'style' in element,
+      );
+    this.unbreakableBoxes = selectElements(CONTAINER_SELECTOR).filter(isUnbreakable);
+    this.shrinkableBoxes = selectElements(':is(table, math):not(table *)');
   }
 
-  /** Call for each new layout. It starts from the book's own sizes. */
-  shrinkToFit(column: Size): void {
+  /** Call for each new layout. It starts from the book's own styles. */
+  fitToColumn(column: Size): void {
     for (const [element, cssText] of this.originalStyles) element.style.cssText = cssText;
     this.originalStyles.clear();
+    this.makeLongBoxesBreakable(column);
+    this.shrinkBoxes(column);
+  }
+
+  private makeLongBoxesBreakable({ width, height }: Size): void {
+    const longBoxes = this.unbreakableBoxes.filter((box) =>
+      this.isVertical ? box.offsetWidth > width : box.offsetHeight > height,
+    );
+    for (const box of longBoxes) {
+      this.overrideStyle(box, 'display', 'flow-root');
+      this.overrideStyle(box, 'overflow', 'visible');
+    }
+  }
+
+  private shrinkBoxes(column: Size): void {
     for (let passIndex = 0; passIndex < MAX_PASS_COUNT; passIndex++) {
       // All reads come before the writes, so that a pass costs one layout.
-      const changes = this.elements.flatMap((element) => {
+      const changes = this.shrinkableBoxes.flatMap((element) => {
         const factor = this.getFitFactor(element, column);
         if (factor >= 1) return [];
         const fontSizePx = parseFloat(getComputedStyle(element).fontSize);
@@ -52,11 +79,14 @@ export class OversizedContent {
   }
 
   private setFontSize(element: HTMLElement, fontSizePx: number): void {
-    const { style, localName } = element;
-    const minFontSizePx = localName === 'table' ? MIN_TABLE_FONT_SIZE_PX : 0;
-    if (!this.originalStyles.has(element)) this.originalStyles.set(element, style.cssText);
-    style.setProperty('font-size', `${Math.max(fontSizePx, minFontSizePx)}px`, 'important');
-    style.setProperty('inline-size', 'auto', 'important');
-    if (fontSizePx < minFontSizePx) style.overflowWrap = 'anywhere';
+    const minFontSizePx = element.localName === 'table' ? MIN_TABLE_FONT_SIZE_PX : 0;
+    this.overrideStyle(element, 'font-size', `${Math.max(fontSizePx, minFontSizePx)}px`);
+    this.overrideStyle(element, 'inline-size', 'auto');
+    if (fontSizePx < minFontSizePx) this.overrideStyle(element, 'overflow-wrap', 'anywhere');
+  }
+
+  private overrideStyle(element: HTMLElement, name: string, value: string): void {
+    if (!this.originalStyles.has(element)) this.originalStyles.set(element, element.style.cssText);
+    element.style.setProperty(name, value, 'important');
   }
 }

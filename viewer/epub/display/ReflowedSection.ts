@@ -40,6 +40,7 @@ export class ReflowedSection implements SectionView {
     this.links = new LinkLayer(frame, callbacks.onLinkPressed);
     this.oversizedContent = new OversizedContent(frame.document.body, this.writing.isVertical);
     this.flow = this.createFlow(view);
+    element.tabIndex = 0;
     element.addEventListener('scroll', callbacks.onScreenChange);
     element.addEventListener(
       'scroll',
@@ -108,7 +109,7 @@ export class ReflowedSection implements SectionView {
     element.style.background = THEME_COLORS[view.theme].paper;
     setElementRect(frame.iframe, layout.frameRect);
     frame.viewerStyle.textContent = createReadingStyles(layout, writing, view.theme);
-    this.oversizedContent.shrinkToFit(layout.columnSize);
+    this.oversizedContent.fitToColumn(layout.columnSize);
     frame.document.documentElement.scrollTo(0, 0);
     this.links.measureLinks();
     return layout.isScrolled

@@ -44,7 +44,8 @@ const TYPOGRAPHY_RULES = `
   sup, sub { line-height: 0 }
   html:is(:lang(ja), :lang(zh), :lang(ar), :lang(fa)) { line-height: 1.75 }
   pre { white-space: pre-wrap !important }
-  table { max-inline-size: 100% }
+  div, p, section, aside, blockquote, figure, table { max-inline-size: 100% }
+  [${LINK_ATTRIBUTE}] { text-decoration-line: underline; text-underline-offset: 0.15em }
   img, svg, video { max-inline-size: 100%; object-fit: contain; break-inside: avoid }`;
 
 function createThemeRules(theme: PageTheme): string {

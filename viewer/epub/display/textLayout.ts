@@ -9,6 +9,8 @@ const TABLET_FONT_SIZE_PX = 20;
 const MAX_LINE_LENGTH_EM = 33;
 const MAX_VERTICAL_LINE_LENGTH_EM = 46;
 const MIN_TWO_COLUMN_LINE_LENGTH_EM = 20;
+/** On a collapsed screen, narrower columns would hold a letter each and stall the layout. */
+const MIN_COLUMN_SIDE_PX = 100;
 const MARGIN_FRACTION = 0.06;
 /** The smallest margin above the text leaves room for the camera indicator. */
 const MARGIN_RANGES_PX = { horizontal: [22, 48], vertical: [30, 72] } as const;
@@ -48,8 +50,10 @@ export function computeTextLayout(
   const maxWidth = isVertical ? Infinity : MAX_LINE_LENGTH_EM * fontSizePx;
   const maxHeight = isVertical ? MAX_VERTICAL_LINE_LENGTH_EM * fontSizePx : Infinity;
   const columnSize = {
-    width: Math.floor(clampNumber(screen.width / columnCount - 2 * marginX, 1, maxWidth)),
-    height: Math.floor(clampNumber(screen.height - 2 * marginY, 1, maxHeight)),
+    width: Math.floor(
+      clampNumber(screen.width / columnCount - 2 * marginX, MIN_COLUMN_SIDE_PX, maxWidth),
+    ),
+    height: Math.floor(clampNumber(screen.height - 2 * marginY, MIN_COLUMN_SIDE_PX, maxHeight)),
   };
 
   const columnGapPx = 2 * (isVertical ? marginY : marginX);
