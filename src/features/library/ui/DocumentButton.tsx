@@ -17,7 +17,7 @@ interface DocumentButtonProps {
   details: string;
   /** Replaces the icon of the document's type. */
   icon?: LucideIcon;
-  thumbnailWidth: number;
+  thumbnailWidth?: number;
   onPress?: () => void;
 }
 
@@ -27,7 +27,7 @@ export function DocumentButton({
   title,
   details,
   icon,
-  thumbnailWidth,
+  thumbnailWidth = 34,
   onPress,
 }: DocumentButtonProps) {
   return (

@@ -10,35 +10,42 @@ import { useEntryActions } from './useEntryActions';
 
 const ENTRY_ICONS = { document: undefined, tune: Music, bookmark: Bookmark };
 
-interface EntryRowProps {
-  entry: LibraryEntry;
-  thumbnailWidth: number;
-}
+/** The entry is spread into the props, so that `memo` compares its records. */
+type EntryRowProps = LibraryEntry & { thumbnailWidth?: number; ignoresPresses?: boolean };
 
-export const EntryRow = memo(function EntryRow({ entry, thumbnailWidth }: EntryRowProps) {
-  const actions = useEntryActions();
-  const { document, kind } = entry;
+export const EntryRow = memo(function EntryRow({
+  thumbnailWidth,
+  ignoresPresses,
+  ...entry
+}: EntryRowProps) {
+  const { openEntry, showEntryMenu } = useEntryActions();
   const { title, details } = describeEntry(entry);
-
-  const renderContent = (isSwiped: boolean) => (
+  return (
     <Row>
       <DocumentButton
-        document={document}
+        document={entry.document}
         title={title}
         details={details}
-        icon={ENTRY_ICONS[kind]}
+        icon={ENTRY_ICONS[entry.kind]}
         thumbnailWidth={thumbnailWidth}
-        onPress={isSwiped ? undefined : () => actions.openEntry(entry)}
+        onPress={ignoresPresses ? undefined : () => openEntry(entry)}
       />
       <MenuButton
         subject={title}
-        onPress={isSwiped ? undefined : () => actions.showEntryMenu(entry)}
+        onPress={ignoresPresses ? undefined : () => showEntryMenu(entry)}
       />
     </Row>
   );
+});
 
-  if (kind !== 'document') return renderContent(false);
+/** An `EntryRow` that, for a document, reveals Delete on a swipe. */
+export const SwipeableEntryRow = memo(function SwipeableEntryRow(props: EntryRowProps) {
+  const { askToDelete } = useEntryActions();
+  const { kind, document } = props;
+  if (kind !== 'document') return <EntryRow {...props} />;
   return (
-    <SwipeToDelete onDelete={() => actions.askToDelete(document)}>{renderContent}</SwipeToDelete>
+    <SwipeToDelete key={document.id} onDelete={() => askToDelete(document)}>
+      {(isSwiped) => <EntryRow {...props} ignoresPresses={isSwiped} />}
+    </SwipeToDelete>
   );
 });

@@ -1,17 +1,17 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../ui/Button';
 import { SectionHeader } from '../../../ui/SectionHeader';
 import { SPACING, useColors, useScreenPadding, useSizeClass } from '../../../ui/theme';
 import type { LibraryEntry } from '../libraryEntries';
 import { DocumentShelf } from './DocumentShelf';
-import { EntryRow } from './EntryRow';
+import { SwipeableEntryRow } from './EntryRow';
 
 export interface LibrarySection {
   title: string;
   entries: LibraryEntry[];
   /** `collapsed` has small rows, and shows only the first few until the user asks for all. */
-  layout: 'shelf' | 'collapsed' | 'smallRows' | 'largeRows';
+  layout: 'shelf' | 'collapsed' | 'rows';
   headerAction?: ReactNode;
 }
 
@@ -22,14 +22,8 @@ type ListItem = { key: string; section: LibrarySection } & (
 const COLLAPSED_ROW_COUNT = 2;
 const THREE_COLUMN_WINDOW_WIDTH = 1360;
 
-interface LibraryListProps {
-  sections: LibrarySection[];
-  /** Shown if no section has an entry. */
-  emptyState: ReactElement;
-}
-
 /** All sections in one virtualized list, with one to three entries in each row. */
-export function LibraryList({ sections, emptyState }: LibraryListProps) {
+export function LibraryList({ sections }: { sections: LibrarySection[] }) {
   const colors = useColors();
   const padding = useScreenPadding();
   const isCompact = useSizeClass() === 'compact';
@@ -75,10 +69,10 @@ export function LibraryList({ sections, emptyState }: LibraryListProps) {
   function renderCell({ entries, layout }: LibrarySection, entryIndex: number) {
     const entry = entries[entryIndex];
     if (!entry) return <View key={entryIndex} style={styles.cell} />;
-    const thumbnailWidth = layout === 'largeRows' ? largeThumbnailWidth : 34;
+    const thumbnailWidth = layout === 'rows' ? largeThumbnailWidth : undefined;
     return (
       <View key={entryIndex} style={[styles.cell, styles.divider, { borderColor: colors.divider }]}>
-        <EntryRow entry={entry} thumbnailWidth={thumbnailWidth} />
+        <SwipeableEntryRow {...entry} thumbnailWidth={thumbnailWidth} />
       </View>
     );
   }
@@ -108,15 +102,12 @@ export function LibraryList({ sections, emptyState }: LibraryListProps) {
     }
   }
 
-  const items = sections.flatMap(createItems);
-  if (items.length === 0) return emptyState;
   return (
     <FlatList
-      data={items}
+      data={sections.flatMap(createItems)}
       renderItem={renderItem}
       initialNumToRender={12}
       windowSize={3}
-      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingHorizontal: padding, paddingBottom: SPACING.xl }}
     />

@@ -1,11 +1,9 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useRecords } from '../../../runtime/useRecords';
 import { DOCUMENTS } from '../../../storage/schemas/document';
-import { EmptyState } from '../../../ui/EmptyState';
-import { LoadingState } from '../../../ui/Progress';
 import { Screen } from '../../../ui/Screen';
+import { Column } from '../../../ui/Stack';
 import { SPACING, useScreenPadding } from '../../../ui/theme';
 import { BackupNotice } from '../../cloud/ui/BackupNotice';
 import { useLoadTunes } from '../../tunes/ui/useLoadTunes';
@@ -14,11 +12,11 @@ import { ImportButton } from './ImportButton';
 import { ImportProgress } from './ImportProgress';
 import { ImportResults } from './ImportResults';
 import { useLibrary } from './LibraryContext';
-import { LibraryList } from './LibraryList';
+import { LibraryOverview } from './LibraryOverview';
 import { SearchField } from './SearchField';
+import { SearchResults } from './SearchResults';
 import { UnreadableRecordsNotice } from './UnreadableRecordsNotice';
 import { useIncomingFileToasts } from './useIncomingFileToasts';
-import { useLibrarySections } from './useLibrarySections';
 
 export function LibraryScreen() {
   const { search } = useLibrary();
@@ -26,7 +24,7 @@ export function LibraryScreen() {
   const hasDocuments = useRecords(DOCUMENTS).length > 0;
   const [searchText, setSearchText] = useState('');
   const query = searchText.trim();
-  const sections = useLibrarySections(query);
+  const isSearching = query !== '';
   const isLoadingTunes = useLoadTunes();
   useIncomingFileToasts();
 
@@ -34,21 +32,9 @@ export function LibraryScreen() {
     if (!isLoadingTunes) search.prepareIndexes();
   }, [search, isLoadingTunes]);
 
-  function renderEmptyState() {
-    if (query === '') return <EmptyLibrary />;
-    if (isLoadingTunes) return <LoadingState label="Loading tunes" />;
-    return (
-      <EmptyState
-        icon={SearchX}
-        title={`Nothing matches “${query}”`}
-        description="Check the spelling, or try fewer words."
-      />
-    );
-  }
-
   return (
     <Screen title="Library" actions={<ImportButton />}>
-      {(hasDocuments || query !== '') && (
+      {(hasDocuments || isSearching) && (
         <View style={[styles.search, { paddingHorizontal }]}>
           <SearchField
             placeholder="Search documents and tunes"
@@ -66,7 +52,10 @@ export function LibraryScreen() {
         <UnreadableRecordsNotice />
         <BackupNotice />
       </ScrollView>
-      <LibraryList sections={sections} emptyState={renderEmptyState()} />
+      {isSearching && <SearchResults query={query} isLoadingTunes={isLoadingTunes} />}
+      <Column fill style={isSearching && styles.hidden}>
+        {hasDocuments ? <LibraryOverview /> : <EmptyLibrary />}
+      </Column>
     </Screen>
   );
 }
@@ -74,4 +63,5 @@ export function LibraryScreen() {
 const styles = StyleSheet.create({
   search: { paddingBottom: SPACING.sm },
   notices: { flexGrow: 0, flexShrink: 0, maxHeight: '45%' },
+  hidden: { display: 'none' },
 });

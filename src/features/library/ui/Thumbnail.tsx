@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import type { DocumentRecord } from '../../../storage/schemas/document';
 import { Icon } from '../../../ui/Icon';
@@ -39,7 +39,13 @@ function useThumbnailUri({
 }
 
 /** The first page or the cover, or an icon for a document that has neither. */
-export function Thumbnail({ document, width }: { document: DocumentRecord; width: number }) {
+export const Thumbnail = memo(function Thumbnail({
+  document,
+  width,
+}: {
+  document: DocumentRecord;
+  width: number;
+}) {
   const colors = useColors();
   const uri = useThumbnailUri(document);
   const size = { width, height: Math.round(width * HEIGHT_TO_WIDTH_RATIO) };
@@ -53,7 +59,7 @@ export function Thumbnail({ document, width }: { document: DocumentRecord; width
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: {

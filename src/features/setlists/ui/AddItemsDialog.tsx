@@ -15,6 +15,7 @@ import { SPACING } from '../../../ui/theme';
 import { describeEntry, joinDetails, type LibraryEntry } from '../../library/libraryEntries';
 import { useLibrary } from '../../library/ui/LibraryContext';
 import { SearchField } from '../../library/ui/SearchField';
+import { useResultListProps } from '../../library/ui/useResultListProps';
 import { useLoadTunes } from '../../tunes/ui/useLoadTunes';
 import { addItem, createItemContent, hasSameContent } from '../setListItems';
 
@@ -25,6 +26,7 @@ export function AddItemsDialog({ setListId, onClose }: { setListId: string; onCl
   const dialogs = useDialogs();
   const isLoadingTunes = useLoadTunes();
   const [query, setQuery] = useState('');
+  const listProps = useResultListProps(query);
   const { subscribe, getRecords } = database.getCollection(SET_LIST_ITEMS);
   const items = selectSetListItems(useSyncExternalStore(subscribe, getRecords), setListId);
 
@@ -66,14 +68,12 @@ export function AddItemsDialog({ setListId, onClose }: { setListId: string; onCl
         <SearchField placeholder="Search documents and tunes" query={query} onChange={setQuery} />
       </View>
       <FlatList
-        key={query}
+        {...listProps}
         data={search.findEntries(['document', 'tune'], query)}
         renderItem={renderEntry}
         ListEmptyComponent={
           <AppText color="textMuted">{isLoadingTunes ? 'Loading…' : emptyText}</AppText>
         }
-        windowSize={5}
-        keyboardShouldPersistTaps="handled"
         style={styles.list}
         contentContainerStyle={styles.content}
       />

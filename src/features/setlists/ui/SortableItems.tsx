@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
+import { useRecords } from '../../../runtime/useRecords';
 import { DOCUMENTS } from '../../../storage/schemas/document';
 import type { SetListItem } from '../../../storage/schemas/setList';
 import { AppText } from '../../../ui/AppText';
@@ -19,7 +20,7 @@ import { showItemMenu } from './itemMenu';
 function ItemRow({ item, index }: { item: SetListItem; index: number }) {
   const context = useActionContext();
   const colors = useColors();
-  const document = context.database.getCollection(DOCUMENTS).getRecord(item.documentId);
+  const document = useRecords(DOCUMENTS).find(({ id }) => id === item.documentId);
   const { title, details } = describeItem(item, document);
   return (
     <Row style={[styles.row, { borderColor: colors.divider, backgroundColor: colors.background }]}>
@@ -30,7 +31,6 @@ function ItemRow({ item, index }: { item: SetListItem; index: number }) {
         document={document}
         title={title}
         details={details}
-        thumbnailWidth={34}
         onPress={() =>
           context.navigation.navigate('Reader', { setListId: item.setListId, itemId: item.id })
         }
