@@ -81,6 +81,30 @@ for (const isReadingView of [false, true]) {
   });
 }
 
+test('a double tap enlarges and reflows the page', async ({ page, openLivePage }) => {
+  await openLivePage(ARTICLE_PAGE);
+
+  await page.mouse.dblclick(SCREEN.width / 2, 200);
+
+  await expect(page.locator('html')).toHaveJSProperty('clientWidth', SCREEN.width / 1.5);
+});
+
+test('the Reading view of a desktop page fits the screen, and leaving it keeps the paragraph', async ({
+  page,
+  openLivePage,
+}) => {
+  const livePage = await openLivePage(ARTICLE_PAGE.replace(/<meta name="viewport".*?>/, ''));
+  await livePage.configurePage({ isReadingView: true });
+  await expect(page.locator('html')).toHaveJSProperty('clientWidth', SCREEN.width);
+  await page.locator('.reading-view #paragraph-12').evaluate((element) => element.scrollIntoView());
+  await expect.poll(() => livePage.getReportedScrollY()).toBeGreaterThan(0);
+
+  await livePage.configurePage({ isReadingView: false });
+
+  await expect(page.locator('html')).toHaveJSProperty('clientWidth', 980);
+  await expectAtTop(page.locator('#paragraph-12'));
+});
+
 test('a saved position is reached once late content has made the page long enough', async ({
   page,
   openLivePage,

@@ -22,7 +22,6 @@
   font-family: var(--serif);
   overflow-wrap: break-word;
   scrollbar-color: var(--divider) transparent;
-  touch-action: pan-y pinch-zoom;
   -webkit-text-size-adjust: 100%;
 }
 
@@ -32,7 +31,7 @@
   overflow: hidden auto;
   overscroll-behavior: contain;
   outline: 0;
-  touch-action: inherit;
+  touch-action: pan-y pinch-zoom;
 }
 
 :is(a, button):focus-visible {

@@ -16,15 +16,6 @@ function addStyles(root: ShadowRoot): void {
   }
 }
 
-/** Without this, a phone lays out a page that was made for desktops at about 980 pixels. */
-function applyDeviceWidth(page: Document): () => void {
-  const declarations = page.querySelectorAll<HTMLMetaElement>('meta[name="viewport" i]');
-  const originalContent = Array.from(declarations).at(-1)?.content ?? 'width=980';
-  const meta = Array.from(declarations).at(-1) ?? page.head.appendChild(page.createElement('meta'));
-  Object.assign(meta, { name: 'viewport', content: 'width=device-width, minimum-scale=1' });
-  return () => (meta.content = originalContent);
-}
-
 /**
  * Covers the page with `content`, in a shadow root that the site's styles cannot enter. The page
  * stays laid out below, so that positions can be measured in it.
@@ -39,14 +30,12 @@ export function showOverlay(page: Document, content: HTMLElement) {
   root.append(container);
 
   const { visibility } = body.style;
-  const restoreViewport = applyDeviceWidth(page);
   documentElement.style.scrollbarWidth = 'none';
   body.style.visibility = 'hidden';
   body.inert = true;
 
   function close(): void {
     host.remove();
-    restoreViewport();
     documentElement.style.scrollbarWidth = '';
     body.style.visibility = visibility;
     body.inert = false;

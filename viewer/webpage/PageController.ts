@@ -12,13 +12,16 @@ import type { PageView } from './PageView';
 import { PositionTracker } from './PositionTracker';
 import { observeWebpageInput } from './webpageInput';
 
+export const DOUBLE_TAP_ZOOM = 1.5;
 /** Keeps the `ready` message below the bridge's size limit. */
 const MAX_TITLE_LENGTH = 300;
 
 export interface PageEnvironment extends Pick<ReadingViewSource, 'getUnsanitizedPage'> {
   pageWindow: Window;
   postMessage: (message: PageMessage) => void;
-  onDoubleTap?: () => void;
+  /** Switches between the normal size and `DOUBLE_TAP_ZOOM`. */
+  toggleZoom: () => void;
+  onViewChange?: (isReadingView: boolean) => void;
 }
 
 /** Carries out the app's commands on one webpage: live on a phone, sanitized in a browser. */
@@ -29,7 +32,7 @@ export class PageController {
   private options: PageOptions | null = null;
 
   constructor(private readonly environment: PageEnvironment) {
-    const { pageWindow, postMessage, onDoubleTap } = environment;
+    const { pageWindow, postMessage, toggleZoom } = environment;
     this.originalView = createOriginalView(pageWindow.document);
     this.position = new PositionTracker(
       pageWindow,
@@ -38,7 +41,9 @@ export class PageController {
     );
     observeWebpageInput(pageWindow, {
       onInput: (input) => postMessage({ type: 'input', input }),
-      onDoubleTap,
+      onDoubleTap: () => {
+        if (!this.isLocked) toggleZoom();
+      },
     });
     pageWindow.addEventListener('click', (event) => this.blockLockedLink(event), true);
   }
@@ -74,20 +79,22 @@ export class PageController {
     this.readingView?.setColors(options.colors);
     this.environment.postMessage({ type: 'configured', isReadingView: this.readingView !== null });
     if (scrollTarget !== null) this.position.holdPosition(scrollTarget);
-    else if (isViewChanged) this.position.recordPosition();
   }
 
   private switchView(isReadingView: boolean): void {
-    this.readingView?.close();
-    this.readingView = null;
-    if (!isReadingView) return;
-    this.readingView = openReadingView({
-      page: this.environment.pageWindow.document,
+    const { pageWindow, getUnsanitizedPage, onViewChange } = this.environment;
+    const source: ReadingViewSource = {
+      page: pageWindow.document,
       originalView: this.originalView,
-      getUnsanitizedPage: this.environment.getUnsanitizedPage,
+      getUnsanitizedPage,
       onMove: () => this.position.recordPosition(),
-    });
+    };
+    this.readingView?.close();
+    this.readingView = isReadingView ? openReadingView(source) : null;
     if (this.readingView) this.position.observeContent(this.readingView.content.element);
+    // Recorded first, because `onViewChange` may reflow the page.
+    this.position.recordPosition();
+    onViewChange?.(this.readingView !== null);
   }
 
   private blockLockedLink(event: MouseEvent): void {

@@ -1,6 +1,6 @@
 import type { Point } from '../../protocol/geometry';
 
-// The page may be in another frame, so this directory avoids `instanceof` and the global `document`.
+// The page may be in another frame, so code for both targets avoids `instanceof` and the global `document`.
 
 /** Returns the topmost element at `point`, looking into open shadow roots. */
 export function findElementAt(page: Document, { x, y }: Point): Element | null {

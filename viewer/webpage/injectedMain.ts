@@ -4,6 +4,7 @@ import type { PageCommand } from '../../protocol/web/pageMessages';
 import { COMMAND_HANDLER_NAME } from '../../protocol/web/pageScript';
 import { getEventElement } from './elementTree';
 import { PageController } from './PageController';
+import { ViewportOverride } from './ViewportOverride';
 
 /** Bound by `createInjectedScript`. */
 declare const BRIDGE_TOKEN: string;
@@ -21,6 +22,7 @@ function blockFileChooser(event: MouseEvent): void {
 function startController(): void {
   // The script is injected twice, because Android's early injection is not reliable.
   if (webViewWindow[COMMAND_HANDLER_NAME]) return;
+  const viewport = new ViewportOverride();
   const controller = new PageController({
     pageWindow: window,
     postMessage: (message) =>
@@ -28,6 +30,8 @@ function startController(): void {
         JSON.stringify({ token: BRIDGE_TOKEN, message }),
       ),
     getUnsanitizedPage: () => document,
+    toggleZoom: () => viewport.toggleZoom(),
+    onViewChange: (isReadingView) => viewport.setReadingView(isReadingView),
   });
   webViewWindow[COMMAND_HANDLER_NAME] = (command) => controller.handleCommand(command);
   window.addEventListener('click', blockFileChooser, true);

@@ -25,7 +25,7 @@ function updateTouchAction(page: Document): void {
   const screenWidth = getScreenRect(page).width;
   for (const scroller of findScrollers(page)) {
     const canPan = scroller.scrollWidth > Math.min(scroller.clientWidth, screenWidth) + 1;
-    (scroller as HTMLElement).style.touchAction = canPan ? '' : 'pan-y pinch-zoom';
+    (scroller as HTMLElement).style.touchAction = canPan ? 'manipulation' : 'pan-y pinch-zoom';
   }
 }
 

@@ -5,6 +5,8 @@ import { isChordLine, isMusicLine } from './chordNames';
 import { wrapSheet } from './wrapSheet';
 
 const MIN_MUSIC_LINE_COUNT = 2;
+/** Fitting lays a sheet out several times, so a longer one is left as plain preformatted text. */
+const MAX_LINE_COUNT = 5000;
 const MIN_SHEET_SCALE = 0.75;
 const TAB_SIZE = 8;
 
@@ -63,7 +65,8 @@ export function findMonospaceSheets(page: Document): Map<Element, HTMLElement> {
   const sheets = new Map<Element, HTMLElement>();
   for (const block of new Set(blocks)) {
     const lines = block.innerText.split('\n').map((line) => expandTabs(line.trimEnd()));
-    const isSheet = lines.filter(isMusicLine).length >= MIN_MUSIC_LINE_COUNT;
+    const isSheet =
+      lines.length <= MAX_LINE_COUNT && lines.filter(isMusicLine).length >= MIN_MUSIC_LINE_COUNT;
     if (isSheet && block.offsetHeight > 0) sheets.set(block, createSheet(lines));
   }
   return sheets;

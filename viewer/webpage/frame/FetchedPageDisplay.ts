@@ -4,7 +4,7 @@ import type { FrameCommand, FrameMessage } from '../../../protocol/web/pageMessa
 import { observeZoom } from '../../input/zoomInput';
 import { findFragmentTarget, findLinkUrl } from '../elementTree';
 import { findMainScroller } from '../findScrollers';
-import { PageController } from '../PageController';
+import { DOUBLE_TAP_ZOOM, PageController } from '../PageController';
 import { scrollToAnchor } from '../scrollAnchor';
 import { dismissBanner } from './dismissBanner';
 import { createSandboxedFrame } from './sandboxedFrame';
@@ -12,7 +12,6 @@ import { parsePage, sanitizePage } from './sanitizePage';
 
 const MIN_ZOOM = 0.35;
 const MAX_ZOOM = 3;
-const DOUBLE_TAP_ZOOM = 1.5;
 
 interface PageLocation {
   url: string;
@@ -64,7 +63,7 @@ export class FetchedPageDisplay {
       pageWindow,
       postMessage: this.postMessage,
       getUnsanitizedPage: () => parsePage(fetchedPage),
-      onDoubleTap: () => this.setZoom(this.zoom === 1 ? DOUBLE_TAP_ZOOM : 1),
+      toggleZoom: () => this.setZoom(this.zoom === 1 ? DOUBLE_TAP_ZOOM : 1),
     });
     this.shownPage = { frame, page: pageWindow.document, controller };
     observeZoom(root, (factor) => this.setZoom(this.zoom * factor));

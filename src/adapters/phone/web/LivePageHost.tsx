@@ -98,17 +98,21 @@ export function LivePageHost({ onConnect, onNavigationChange, onMessage }: WebPa
         lastLoad.current.url = url;
         onNavigationChange({ url, canGoBack, canGoForward });
       }}
-      onLoadProgress={({ nativeEvent: { progress, canGoBack, canGoForward } }) => {
-        if (lastLoad.current.isDisplayed) {
-          onNavigationChange({ loadProgress: progress, canGoBack, canGoForward });
-        }
+      onLoadProgress={({ nativeEvent: { progress, url, canGoBack, canGoForward } }) => {
+        if (!lastLoad.current.isDisplayed) return;
+        onNavigationChange({ loadProgress: progress, canGoBack, canGoForward });
+        // Nothing else reports that a stopped load or a download has left the previous page shown.
+        if (progress === 1 && url) onNavigationChange({ url });
       }}
       onError={(event) => {
         // Suppresses the library's own error view.
         event.preventDefault();
         if ('didFailProvisionalNavigation' in event.nativeEvent) {
           lastLoad.current.isDisplayed = false;
-          onNavigationChange({ canGoBack: event.nativeEvent.url !== '' });
+          onNavigationChange({
+            url: lastLoad.current.url,
+            canGoBack: event.nativeEvent.url !== '',
+          });
         }
         onNavigationChange({ loadProgress: 1, failure: { code: 'siteUnreachable' } });
       }}

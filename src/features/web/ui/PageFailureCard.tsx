@@ -48,17 +48,18 @@ interface PageFailureCardProps {
 
 export function PageFailureCard({ client, url, failure }: PageFailureCardProps) {
   const dialogs = useDialogs();
+  const reloadPage = () => client.transport?.reloadPage();
   if (failure.code === 'keyRefused') {
     return (
       <EmptyState icon={CloudOff} {...describeFailure(failure)}>
         <CloudButton />
-        <Button label="Try again" onPress={() => client.transport?.reloadPage()} />
+        <Button label="Try again" onPress={reloadPage} />
       </EmptyState>
     );
   }
   return (
     <EmptyState icon={GlobeX} {...describeFailure(failure)}>
-      <Button label="Try again" variant="primary" onPress={() => client.transport?.reloadPage()} />
+      <Button label="Try again" variant="primary" onPress={reloadPage} />
       {failure.hasErrorPage && (
         <Button label="Show the site’s page" onPress={() => client.dismissFailure()} />
       )}

@@ -1,5 +1,6 @@
 import Globe from 'lucide-react-native/icons/globe';
 import { useState } from 'react';
+import { useAppNavigation } from '../../../runtime/routes';
 import { useRecords } from '../../../runtime/useRecords';
 import { DOCUMENTS } from '../../../storage/schemas/document';
 import { EmptyState } from '../../../ui/EmptyState';
@@ -18,7 +19,8 @@ import { WebBrowser } from './WebBrowser';
 
 const MAX_SAVED_PAGE_COUNT = 20;
 
-function SavedPages({ onOpen }: { onOpen: (url: string) => void }) {
+function SavedPages() {
+  const navigation = useAppNavigation();
   const savedPages = useRecords(DOCUMENTS)
     .flatMap(({ id, title, url, updatedAt }) => (url ? [{ id, title, url, updatedAt }] : []))
     .sort((first, second) => second.updatedAt.localeCompare(first.updatedAt))
@@ -42,7 +44,7 @@ function SavedPages({ onOpen }: { onOpen: (url: string) => void }) {
             title={title}
             titleVariant="itemTitle"
             subtitle={formatAddress(url)}
-            onPress={() => onOpen(url)}
+            onPress={() => navigation.navigate('Reader', { documentId: id })}
           />
         ))}
       </Column>
@@ -56,13 +58,12 @@ export function WebScreen() {
   const padding = useScreenPadding();
   if (client) return <WebBrowser client={client} />;
 
-  const openUrl = (url: string) => setClient(new WebPageClient(url));
   return (
     <Screen title="Web" actions={<GestureSwitch />}>
       <Column style={{ paddingHorizontal: padding, paddingBottom: SPACING.sm }}>
-        <AddressField url="" onSubmit={openUrl} />
+        <AddressField url="" onSubmit={(url) => setClient(new WebPageClient(url))} />
       </Column>
-      {isBackendMissing ? <BackendRequiredCard /> : <SavedPages onOpen={openUrl} />}
+      {isBackendMissing ? <BackendRequiredCard /> : <SavedPages />}
     </Screen>
   );
 }
