@@ -47,25 +47,33 @@ function decodeFileName(header: string): string {
   }
 }
 
-async function readFilePart(request: FastifyRequest) {
-  const part = await request.file().catch(rethrowBodyError);
-  if (part?.fieldname !== MULTIPART_FILE_FIELD) {
+async function parseForm(request: FastifyRequest) {
+  const fileParts = request.files();
+  const first = await fileParts.next().catch(rethrowBodyError);
+  if (first.done || first.value.fieldname !== MULTIPART_FILE_FIELD) {
     throw new ApiError('invalidRequest', `Expected a file in the field "${MULTIPART_FILE_FIELD}"`);
   }
-  return part;
+  const { file, filename } = first.value;
+
+  async function* readContent(): AsyncGenerator<Buffer> {
+    yield* readBody(file);
+    const { done } = await fileParts.next().catch(rethrowBodyError);
+    if (!done) throw new ApiError('invalidRequest', 'Expected one file per request');
+  }
+  return { filename, content: readContent() };
 }
 
 /** Accepts a multipart form or a raw body. Neither is buffered. */
 export async function parseUpload(request: FastifyRequest): Promise<Upload & { name: string }> {
   const headers = uploadHeadersSchema.parse(request.headers);
-  const part = request.isMultipart() ? await readFilePart(request) : undefined;
-  const name = decodeFileName(headers[FILE_NAME_HEADER] ?? '') || part?.filename;
+  const form = request.isMultipart() ? await parseForm(request) : undefined;
+  const name = decodeFileName(headers[FILE_NAME_HEADER] ?? '') || form?.filename;
   return {
     name: nameSchema.parse(name || DEFAULT_FILE_NAME),
-    content: readBody(part?.file ?? request.raw),
+    content: form?.content ?? readBody(request.raw),
     minSizeBytes: Math.max(
       0,
-      headers['content-length'] - (part ? MAX_MULTIPART_OVERHEAD_BYTES : 0),
+      headers['content-length'] - (form ? MAX_MULTIPART_OVERHEAD_BYTES : 0),
     ),
     expectedSha256: headers[FILE_SHA256_HEADER],
   };

@@ -28,9 +28,12 @@ export function findBlobs(sql: Sql, libraryId: string, hashes: string[]): Promis
 /** Content that the library already has takes no space, so a retry succeeds on a full quota. */
 async function checkUploadHeaders(sql: Sql, library: Library, upload: Upload): Promise<void> {
   checkFileSize(upload.minSizeBytes);
-  if (upload.expectedSha256 === undefined) return;
-  const [duplicate] = await findBlobs(sql, library.id, [upload.expectedSha256]);
-  if (!duplicate) await checkQuota(sql, library, upload.minSizeBytes);
+  const [possibleDuplicate] = await sql.queryRows(
+    `SELECT id FROM blobs
+     WHERE library_id = $1 AND size_bytes >= $2 AND ($3::text IS NULL OR sha256 = $3) LIMIT 1`,
+    [library.id, upload.minSizeBytes, upload.expectedSha256],
+  );
+  if (!possibleDuplicate) await checkQuota(sql, library, upload.minSizeBytes);
 }
 
 /** Makes an uploaded blob visible, or discards it and returns the blob with the same content. */

@@ -60,6 +60,8 @@ export interface CloudServices {
   credentialStore: SecretStore;
   /** Labels this device's backups. */
   deviceName: string;
+  /** Where the app was loaded from, which is usually the user's server. */
+  suggestedBaseUrl?: string;
   /** Used while the user has not connected to a server. */
   defaultCloudConnection?: CloudConnection;
 }

@@ -71,6 +71,8 @@ describeBackend('the files API', (fixture) => {
     }
   });
 
+  const twoFileForm = createForm('first', 'a.pdf');
+  twoFileForm.append('file', new Blob(['second']), 'b.pdf');
   const unterminatedForm =
     '--b\r\nContent-Disposition: form-data; name="file"; filename="a.pdf"\r\n\r\npartial';
 
@@ -79,6 +81,7 @@ describeBackend('the files API', (fixture) => {
     ['an empty file', createForm('', 'a.pdf'), {}],
     ['a form without a file', new FormData(), {}],
     ['a file in another field', createForm('content', 'a.pdf', 'document'), {}],
+    ['a form with two files', twoFileForm, {}],
     ['a form without a boundary', 'content', { 'content-type': 'multipart/form-data' }],
     ['a truncated form', unterminatedForm, { 'content-type': 'multipart/form-data; boundary=b' }],
     ['a malformed name', 'content', { 'x-file-name': '%E0' }],
@@ -146,9 +149,7 @@ describeBackend('the files API', (fixture) => {
     });
 
     it('delivers an early refusal to a client that is still sending', async () => {
-      const content = randomBytes(20 * MIB);
-      const headers = { 'x-file-sha256': hashContent(content) };
-      const result = await postFile(createForm(content, 'a.pdf'), headers);
+      const result = await postFile(createForm(randomBytes(20 * MIB), 'a.pdf'));
       expect(result).toMatchObject({ status: 413, code: 'quotaExceeded' });
     });
 

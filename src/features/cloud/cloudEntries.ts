@@ -39,17 +39,25 @@ function createFileEntry({ id, name, sha256, sizeBytes }: CloudFile): CloudEntry
   };
 }
 
-/** Joins the Library's documents and the cloud's files by hash, and sorts them by title. */
-export function listCloudEntries(
-  documents: readonly DocumentRecord[],
-  files: CloudFile[],
-  libraryId: string,
-): CloudEntry[] {
-  const entries = new Map(files.map((file) => [file.sha256, createFileEntry(file)]));
-  for (const document of documents.filter(isFileDocument)) {
-    entries.set(document.sha256, createDocumentEntry(document, libraryId));
-  }
-  return sortByTitle([...entries.values()], (entry) => entry.title);
+/**
+ * Returns a function that joins the Library's documents and the cloud's files by hash, in title
+ * order. Every finished transfer changes a document, so it sorts only when a title has changed.
+ */
+export function createEntryLister() {
+  let sortedEntries: CloudEntry[] = [];
+  return (documents: readonly DocumentRecord[], files: CloudFile[], libraryId: string) => {
+    const entries = new Map(files.map((file) => [file.sha256, createFileEntry(file)]));
+    for (const document of documents.filter(isFileDocument)) {
+      entries.set(document.sha256, createDocumentEntry(document, libraryId));
+    }
+    const hasSameTitles =
+      sortedEntries.length === entries.size &&
+      sortedEntries.every(({ sha256, title }) => entries.get(sha256)?.title === title);
+    sortedEntries = hasSameTitles
+      ? sortedEntries.map((entry) => entries.get(entry.sha256) ?? entry)
+      : sortByTitle([...entries.values()], (entry) => entry.title);
+    return sortedEntries;
+  };
 }
 
 export function describeEntryLocation({ deviceStatus, cloudStatus }: CloudEntry): string {

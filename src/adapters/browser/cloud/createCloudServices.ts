@@ -25,5 +25,6 @@ export function createCloudServices(fileStore: FileStore): CloudServices {
     createCloudStore: (credentials) => new HttpCloudStore(credentials, transport),
     credentialStore: createCredentialStore(),
     deviceName: systemName ? `Browser on ${systemName}` : 'Browser',
+    suggestedBaseUrl: location.origin,
   };
 }

@@ -5,6 +5,7 @@ import { DOCUMENTS } from '../../../storage/schemas/document';
 import { SET_LISTS } from '../../../storage/schemas/setList';
 import { listFileDocuments, type FileDocument } from '../cloudCopies';
 import type { CloudDependencies } from '../CloudDependencies';
+import { runConcurrently } from '../runConcurrently';
 import { LocalFileError, uploadDocumentFile } from '../transfers/executeTransfer';
 import type { RecordUploader } from './RecordUploader';
 
@@ -46,19 +47,20 @@ async function uploadFiles(
   const pending = documents.filter(({ sha256 }) => missingHashes.has(sha256));
   const totalBytes = pending.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
   let sentBytes = 0;
-  for (const document of pending) {
+  await runConcurrently(pending, async (document) => {
+    let sentFraction = 0;
+    function reportProgress(fraction: number): void {
+      sentBytes += (fraction - sentFraction) * document.sizeBytes;
+      sentFraction = fraction;
+      onProgress?.(sentBytes / totalBytes);
+    }
     try {
-      await uploadDocumentFile(dependencies, document, {
-        signal,
-        onProgress: (fraction) =>
-          onProgress?.((sentBytes + fraction * document.sizeBytes) / totalBytes),
-      });
+      await uploadDocumentFile(dependencies, document, { signal, onProgress: reportProgress });
       missingHashes.delete(document.sha256);
     } catch (error) {
       if (!(error instanceof LocalFileError)) throw error;
     }
-    sentBytes += document.sizeBytes;
-  }
+  });
   for (const hash of newHashes) if (!missingHashes.has(hash)) storedHashes.add(hash);
 }
 

@@ -7,6 +7,7 @@ import { decodeEnvelope } from '../../../storage/envelope';
 import { findBackupCollection } from '../backup/backupCollections';
 import { readRecordPart } from '../backup/recordParts';
 import type { CloudDependencies } from '../CloudDependencies';
+import { runConcurrently } from '../runConcurrently';
 import { checkFileHash, runWithTemporaryFile } from '../temporaryFiles';
 
 const NEWER_BACKUP_MESSAGE =
@@ -29,7 +30,8 @@ export async function downloadRecords(
   { signal, onProgress }: ProgressOptions,
 ): Promise<BackupRecords> {
   const records = new BackupRecords();
-  for (const [partIndex, { collection, sha256 }] of parts.entries()) {
+  let downloadedCount = 0;
+  await runConcurrently(parts, async ({ collection, sha256 }) => {
     const definition = findBackupCollection(collection)?.definition;
     if (!definition) throw new UserFacingError(NEWER_BACKUP_MESSAGE);
     const entries = await runWithTemporaryFile(fileStore, async (path) => {
@@ -43,7 +45,8 @@ export async function downloadRecords(
       if (entry.status === 'corrupt') records.corruptCount += 1;
       records.getCollection(definition).setEntry(id, entry);
     }
-    onProgress?.((partIndex + 1) / parts.length);
-  }
+    downloadedCount += 1;
+    onProgress?.(downloadedCount / parts.length);
+  });
   return records;
 }

@@ -5,9 +5,8 @@ import { createStore, type Store } from '../../../core/store';
 import { CLOUD_TRANSFERS, type TransferRequest } from '../../../storage/schemas/cloud';
 import type { CloudDependencies } from '../CloudDependencies';
 import { commitInBatches } from '../commitInBatches';
+import { MAX_CONCURRENT_TRANSFERS } from '../runConcurrently';
 import { executeTransfer } from './executeTransfer';
-
-const MAX_RUNNING_COUNT = 3;
 
 export interface Transfer {
   request: TransferRequest;
@@ -105,7 +104,7 @@ export class TransferQueue {
     const runningCount = transfers.filter(({ status }) => status === 'running').length;
     const started = transfers
       .filter(({ status }) => status === 'queued')
-      .slice(0, MAX_RUNNING_COUNT - runningCount)
+      .slice(0, MAX_CONCURRENT_TRANSFERS - runningCount)
       .map((transfer): Transfer => ({ ...transfer, status: 'running', progress: createStore(0) }));
     this.transfers.setState(
       new Map([...transfers, ...started].map((transfer) => [transfer.request.sha256, transfer])),

@@ -10,7 +10,7 @@ import { SPACING, useScreenPadding } from '../../../ui/theme';
 import { useStore } from '../../../ui/useStore';
 import { SearchIndex } from '../../library/SearchIndex';
 import { SearchField } from '../../library/ui/SearchField';
-import { listCloudEntries } from '../cloudEntries';
+import { createEntryLister } from '../cloudEntries';
 import type { CloudSession } from '../cloudSession';
 import { CloudFileRow } from './CloudFileRow';
 import { TransferSummary } from './TransferSummary';
@@ -30,9 +30,10 @@ export function CloudFileList({ session, children }: CloudFileListProps) {
   const { files, library, error } = useStore(catalog.state);
   const transfers = useStore(queue.transfers);
   const [query, setQuery] = useState('');
+  const [listEntries] = useState(createEntryLister);
   const entries = useMemo(
-    () => listCloudEntries(documents, files, libraryId),
-    [documents, files, libraryId],
+    () => listEntries(documents, files, libraryId),
+    [documents, files, libraryId, listEntries],
   );
   const matches = useMemo(
     () => (query ? new SearchIndex(entries, ({ title }) => title).findItems(query) : entries),
@@ -57,7 +58,7 @@ export function CloudFileList({ session, children }: CloudFileListProps) {
       extraData={transfers}
       keyExtractor={(entry) => entry.sha256}
       renderItem={({ item }) => (
-        <CloudFileRow entry={item} transfer={transfers.get(item.sha256)} queue={queue} />
+        <CloudFileRow {...item} transfer={transfers.get(item.sha256)} queue={queue} />
       )}
       ListHeaderComponent={
         <Column gap="lg">

@@ -1,5 +1,6 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import X from 'lucide-react-native/icons/x';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { TransferRequest } from '../../../storage/schemas/cloud';
 import { AppText } from '../../../ui/AppText';
@@ -47,13 +48,17 @@ function confirmRemoval(dialogs: DialogController, { title, deviceStatus }: Clou
   });
 }
 
-interface CloudFileRowProps {
-  entry: CloudEntry;
+/** The entry's fields are props of their own, so that an equal entry does not render again. */
+interface CloudFileRowProps extends CloudEntry {
   transfer: Transfer | undefined;
   queue: TransferQueue;
 }
 
-export function CloudFileRow({ entry, transfer, queue }: CloudFileRowProps) {
+export const CloudFileRow = memo(function CloudFileRow({
+  transfer,
+  queue,
+  ...entry
+}: CloudFileRowProps) {
   const { title, sha256, fileName, fileId } = entry;
   const colors = useColors();
   const dialogs = useDialogs();
@@ -124,7 +129,7 @@ export function CloudFileRow({ entry, transfer, queue }: CloudFileRowProps) {
       {transfer ? renderTransferActions(transfer) : renderIdleActions(entry)}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { minHeight: 64, paddingVertical: SPACING.sm, borderTopWidth: StyleSheet.hairlineWidth },

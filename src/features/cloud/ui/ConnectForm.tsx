@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { isCloudError } from '../../../core/CloudError';
 import { describeError } from '../../../core/errors';
 import type { CloudCredentials } from '../../../ports/CloudStore';
+import { useRuntime } from '../../../runtime/RuntimeContext';
 import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
 import { Column } from '../../../ui/Stack';
@@ -21,7 +22,10 @@ const VERBATIM_INPUT_PROPS = {
 
 export function ConnectForm({ onConnected }: { onConnected?: () => void }) {
   const connector = useCloudConnector();
-  const [baseUrl, setBaseUrl] = useState(connector.state.getState().credentials?.baseUrl ?? '');
+  const { suggestedBaseUrl = '' } = useRuntime().services;
+  const [baseUrl, setBaseUrl] = useState(
+    connector.state.getState().credentials?.baseUrl ?? suggestedBaseUrl,
+  );
   const [libraryKey, setLibraryKey] = useState('');
   const [isKeyVisible, setIsKeyVisible] = useState(false);
   const [errors, setErrors] = useState<Partial<Record<keyof CloudCredentials, string>>>({});
