@@ -10,11 +10,13 @@ import { getStampOutline } from './stamps/stampOutline';
 /** The pressure at which a pen has its nominal width. */
 export const NEUTRAL_PRESSURE = 0.5;
 const PEN_THINNING = 0.6;
-const SAMPLE_SPACING_UNITS = 50;
-const SIMPLIFICATION_TOLERANCE_UNITS = 1;
+const SAMPLE_SPACING_UNITS = 70;
+const OUTLINE_TOLERANCE_UNITS = 1.5;
+/** A fraction of the tip's width. Offsetting a curve with all of its jitter is too slow to draw. */
+const WIDE_TIP_TOLERANCE = 0.04;
 
-function simplifyPoints(points: Point[]): Point[] {
-  return simplify(points, SIMPLIFICATION_TOLERANCE_UNITS).map(({ x, y }) => ({
+function simplifyPoints(points: Point[], tolerance: number): Point[] {
+  return simplify(points, tolerance).map(({ x, y }) => ({
     x: Math.round(x),
     y: Math.round(y),
   }));
@@ -29,7 +31,12 @@ function getPenOutline(samples: StrokeSample[], size: number): Outline {
     simulatePressure: false,
     last: true,
   });
-  return [simplifyPoints(polygon.map(([x, y]) => ({ x, y })))];
+  return [
+    simplifyPoints(
+      polygon.map(([x, y]) => ({ x, y })),
+      OUTLINE_TOLERANCE_UNITS,
+    ),
+  ];
 }
 
 /** Returns the area that a stroke covers on a page of `pageSize`, in ink units. */
@@ -46,5 +53,6 @@ export function getStrokeOutline(stroke: Stroke, pageSize: Size): Outline {
   const curve = interpolateSamples(samples, SAMPLE_SPACING_UNITS);
   if (tool === 'pen') return getPenOutline(curve, size);
   // A freehand outline has gaps where a wide tip turns tightly. An offset of the curve has none.
-  return inflatePaths([simplifyPoints(curve)], size / 2, JoinType.Round, EndType.Round);
+  const centerLine = simplifyPoints(curve, size * WIDE_TIP_TOLERANCE);
+  return inflatePaths([centerLine], size / 2, JoinType.Round, EndType.Round);
 }

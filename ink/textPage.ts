@@ -31,7 +31,11 @@ export const textLayoutSchema = z.object({
 });
 export type TextLayout = z.infer<typeof textLayoutSchema>;
 
-const textStyleSchema = z.object({ font: z.string(), color: z.string(), isVertical: z.boolean() });
+const textStyleSchema = z.object({
+  font: z.string(),
+  color: z.string(),
+  direction: z.enum(['ltr', 'rtl', 'vertical']),
+});
 export type TextStyle = z.infer<typeof textStyleSchema>;
 
 /** A screen with its content, from which any device can draw it again. */

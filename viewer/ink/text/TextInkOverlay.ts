@@ -30,7 +30,6 @@ export class TextInkOverlay {
     private readonly savedInk: SavedInk,
     private readonly onMarkerPress: (annotationId: string) => void,
   ) {
-    this.element.className = 'text-ink';
     this.element.style.cssText = 'position: absolute; inset: 0; z-index: 1; pointer-events: none';
   }
 

@@ -19,10 +19,11 @@ function getRelativeRect({ x, y, width, height }: Rect, origin: Point): Rect {
 
 function readTextStyle(style: CSSStyleDeclaration): TextStyle {
   const variant = style.fontVariantCaps === 'normal' ? 'normal' : 'small-caps';
+  const lineDirection = style.direction === 'rtl' ? 'rtl' : 'ltr';
   return {
     font: [style.fontStyle, variant, style.fontWeight, style.fontSize, style.fontFamily].join(' '),
     color: style.color,
-    isVertical: style.writingMode.startsWith('vertical'),
+    direction: style.writingMode.startsWith('vertical') ? 'vertical' : lineDirection,
   };
 }
 

@@ -47,7 +47,7 @@ export async function renderTextPage(
 ): Promise<HTMLCanvasElement> {
   const { paper, ink } = THEME_COLORS[getPageTheme(layout, theme)];
   const context = createCanvasContext(clip, fontDocument);
-  context.direction = 'ltr';
+  context.textAlign = 'left';
   context.fillStyle = paper;
   context.fillRect(0, 0, clip.width, clip.height);
   context.translate(-clip.x, -clip.y);
@@ -55,10 +55,14 @@ export async function renderTextPage(
   for (const { dataUri, x, y, width, height } of pictures) {
     context.drawImage(await loadImage(dataUri), x, y, width, height);
   }
-  for (const { font, color, isVertical, words } of runs) {
+  for (const { font, color, direction, words } of runs) {
     context.font = font;
+    context.direction = direction === 'rtl' ? 'rtl' : 'ltr';
     context.fillStyle = layout.isFixedLayout ? color : ink;
-    for (const word of words) (isVertical ? paintVerticalWord : paintWord)(context, word);
+    for (const word of words) {
+      if (direction === 'vertical') paintVerticalWord(context, word);
+      else paintWord(context, word);
+    }
   }
   // A chapter's frame runs no callbacks, so its canvas could not be encoded.
   const bitmap = await createImageBitmap(context.canvas);

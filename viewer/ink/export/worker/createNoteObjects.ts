@@ -33,25 +33,33 @@ function withUtf16(
   });
 }
 
-function createTextObject({ pdfium, handle }: PdfDocument, line: PlacedLine): number {
-  const { api } = pdfium;
-  const object = api.FPDFPageObj_NewTextObj(handle, 'Helvetica', 1);
-  withUtf16(pdfium, `${line.text}\0`, 'littleEndian', (text) => api.FPDFText_SetText(object, text));
-  api.FPDFPageObj_SetFillColor(object, ...parseColor(line.color), 255);
-  api.FPDFPageObj_Transform(object, line.fontSize, 0, 0, -line.fontSize, line.x, line.baselineY);
+/** The text starts at the origin and has a font size of 1. */
+function createTextObject(pdfium: Pdfium, documentHandle: number, text: string): number {
+  const object = pdfium.api.FPDFPageObj_NewTextObj(documentHandle, 'Helvetica', 1);
+  const encodableText = text.replace(NON_WIN_ANSI_PATTERN, '?');
+  withUtf16(pdfium, `${encodableText}\0`, 'littleEndian', (pointer) =>
+    pdfium.api.FPDFText_SetText(object, pointer),
+  );
   return object;
 }
 
-/** Creates invisible text that a PDF reader searches and copies as `actualText`. */
-function createSearchableText(document: PdfDocument, line: PlacedLine, actualText: string): number {
-  const { pdfium, handle } = document;
-  const object = createTextObject(document, line);
-  pdfium.api.FPDFTextObj_SetTextRenderMode(object, FPDF_TEXTRENDERMODE_INVISIBLE);
-  const mark = pdfium.api.FPDFPageObj_AddMark(object, 'Span');
-  withUtf16(pdfium, `\ufeff${actualText}`, 'bigEndian', (text, byteCount) =>
-    pdfium.api.FPDFPageObjMark_SetBlobParam(handle, object, mark, 'ActualText', text, byteCount),
+/**
+ * Creates invisible text that a PDF reader searches and copies as `text`. It is wrapped in a form,
+ * because Poppler ignores a transform that PDFium writes inside the ActualText span.
+ */
+function createSearchableText({ pdfium, handle }: PdfDocument, text: string): number {
+  const { api } = pdfium;
+  const formDocument = api.FPDF_CreateNewDocument();
+  const formPage = api.FPDFPage_New(formDocument, 0, text.length, 1);
+  const object = createTextObject(pdfium, formDocument, text);
+  api.FPDFTextObj_SetTextRenderMode(object, FPDF_TEXTRENDERMODE_INVISIBLE);
+  const mark = api.FPDFPageObj_AddMark(object, 'Span');
+  withUtf16(pdfium, `\ufeff${text}`, 'bigEndian', (pointer, byteCount) =>
+    api.FPDFPageObjMark_SetBlobParam(formDocument, object, mark, 'ActualText', pointer, byteCount),
   );
-  return object;
+  api.FPDFPage_InsertObject(formPage, object);
+  api.FPDFPage_GenerateContent(formPage);
+  return api.FPDF_NewFormObjectFromXObject(api.FPDF_NewXObjectFromPage(handle, formDocument, 0));
 }
 
 function rasterizeLine({ text, color }: PlacedLine): ImageData {
@@ -94,15 +102,17 @@ function createImageObject({ pdfium, handle }: PdfDocument, line: PlacedLine): n
  * the device's text engine has the fonts and the shaping rules for every script.
  */
 export function createNoteObjects(document: PdfDocument, note: Note, pageSize: Size): number[] {
+  const { pdfium, handle } = document;
   const { bounds, fontSize, lines } = layOutNote(note, pageSize);
   return lines.flatMap(({ text, baselineY }) => {
     if (!text) return [];
     const line = { text, baselineY, x: bounds.x, fontSize, color: note.color };
-    const encodableText = text.replace(NON_WIN_ANSI_PATTERN, '?');
-    if (encodableText === text) return createTextObject(document, line);
-    return [
-      createImageObject(document, line),
-      createSearchableText(document, { ...line, text: encodableText }, text),
-    ];
+    const isEncodable = text.search(NON_WIN_ANSI_PATTERN) === -1;
+    const object = isEncodable
+      ? createTextObject(pdfium, handle, text)
+      : createSearchableText(document, text);
+    pdfium.api.FPDFPageObj_SetFillColor(object, ...parseColor(note.color), 255);
+    pdfium.api.FPDFPageObj_Transform(object, fontSize, 0, 0, -fontSize, bounds.x, baselineY);
+    return isEncodable ? object : [object, createImageObject(document, line)];
   });
 }
