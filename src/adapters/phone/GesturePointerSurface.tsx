@@ -37,6 +37,7 @@ function createPointerGesture(listener: PointerListener) {
   }
 
   return Gesture.Pan()
+    .withTestId('pointer-gesture')
     .runOnJS(true)
     .minDistance(0)
     .onBegin((event) => {
@@ -65,7 +66,7 @@ export function GesturePointerSurface({ listener }: PointerSurfaceProps) {
   const gesture = useMemo(() => createPointerGesture(listener), [listener]);
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={StyleSheet.absoluteFill} />
+      <View testID="pointer-surface" collapsable={false} style={StyleSheet.absoluteFill} />
     </GestureDetector>
   );
 }

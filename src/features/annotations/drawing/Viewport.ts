@@ -74,6 +74,12 @@ export class Viewport {
     });
   }
 
+  /** `scrollY` is the fraction of the page's height that lies above the area. */
+  fillWidth(scrollY: number): void {
+    const { x, y, width, height } = this.pageRect.getState();
+    this.movePage({ x, y: y + scrollY * height }, { x: 0, y: 0 }, this.size.width / width);
+  }
+
   zoomPage(factor: number, center = this.center): void {
     this.movePage(center, center, factor);
   }

@@ -12,13 +12,20 @@ import { useAsyncResult } from './useAsyncResult';
 
 /** The editor's code, with its geometry libraries and stamps, is loaded on first use. */
 async function loadEditor(runtime: Runtime, { view, position, annotationId }: AnnotateParams) {
-  const pageIndex = getPositionFields(position).page ?? 0;
+  const { page, scrollY } = getPositionFields(position);
   const [{ Editor }, session] = await Promise.all([
     import('./Editor'),
-    openEditingSession(runtime, { documentId: view.documentId, pageIndex, annotationId }),
+    openEditingSession(runtime, {
+      documentId: view.documentId,
+      pageIndex: page ?? 0,
+      annotationId,
+    }),
     runtime.database.loadCollection(TOOL_SETTINGS),
   ]);
-  return <Editor session={session} theme={view.theme} />;
+  const isWidthFitted = view.kind === 'page' && view.fit === 'width';
+  return (
+    <Editor session={session} theme={view.theme} initialScrollY={isWidthFitted ? scrollY : null} />
+  );
 }
 
 export function AnnotateScreen({ params }: { params: AnnotateParams }) {

@@ -1,16 +1,15 @@
 import { useEffect } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import type { PageTheme } from '../../../../protocol/viewer/views';
 import { describeError } from '../../../core/errors';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { useDialogs } from '../../../ui/dialogs/DialogController';
 import { Column } from '../../../ui/Stack';
-import { useColors } from '../../../ui/theme';
+import { useColors, useSizeClass } from '../../../ui/theme';
 import { useStore } from '../../../ui/useStore';
 import type { EditingSession } from '../EditingSession';
 import { formatPageList } from '../formatPageList';
 import { PageView } from './page/PageView';
-import { useDisplayedPage } from './page/useDisplayedPage';
+import { useDisplayedPage, type PageAppearance } from './page/useDisplayedPage';
 import { PendingPage } from './PendingPage';
 import { EditorHeader } from './toolbar/EditorHeader';
 import { StampStrip } from './toolbar/StampStrip';
@@ -41,13 +40,14 @@ function useDrafts(session: EditingSession): void {
   }, [session, services, dialogs]);
 }
 
-export function Editor({ session, theme }: { session: EditingSession; theme: PageTheme }) {
+export function Editor({ session, ...appearance }: PageAppearance & { session: EditingSession }) {
   const { history } = session;
   const colors = useColors();
+  const isCompact = useSizeClass() === 'compact';
   const hasEdits = useStore(history.state).undoStack.length > 0;
   const annotation = history.getCurrentPage();
   const { context, tools, changeTools } = useDrawingContext(history);
-  const { displayed, failure, onAreaLayout } = useDisplayedPage(context, annotation, theme);
+  const { displayed, failure, onAreaLayout } = useDisplayedPage(context, annotation, appearance);
   const exit = useEditorExit(session);
   useDrafts(session);
 
@@ -63,30 +63,38 @@ export function Editor({ session, theme }: { session: EditingSession; theme: Pag
     else history.undoChange();
   };
 
+  // On a phone the tools are within the thumb's reach. On a tablet they are away from the palm.
+  const toolbar = <Toolbar history={history} tools={tools} onChange={changeTools} />;
   return (
     <Column fill style={exit.isSaving && styles.inert} onKeyDown={handleShortcut}>
       <EditorHeader {...exit} history={history} viewport={displayed?.page.viewport} />
-      <View style={[styles.area, { backgroundColor: colors.surfaceMuted }]} onLayout={onAreaLayout}>
+      {!isCompact && toolbar}
+      <View
+        style={[styles.area, { backgroundColor: colors.surfaceMuted, borderColor: colors.divider }]}
+        onLayout={onAreaLayout}
+      >
         {displayed ? (
           <PageView {...displayed} ink={annotation} />
         ) : (
           <PendingPage failure={failure} />
         )}
         {/* These float over the page, so that it does not move when they appear. */}
-        <View style={styles.floating}>
+        <View style={[styles.floating, isCompact ? styles.aboveToolbar : styles.belowToolbar]}>
           {!tools.hasDrawn && <StylusHint />}
           {tools.tool === 'stamp' && (
             <StampStrip stamp={tools.stamp} onChange={(stamp) => changeTools({ stamp })} />
           )}
         </View>
       </View>
-      <Toolbar history={history} tools={tools} onChange={changeTools} />
+      {isCompact && toolbar}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   inert: { pointerEvents: 'none' },
-  area: { flex: 1, overflow: 'hidden' },
-  floating: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
+  area: { flex: 1, overflow: 'hidden', borderTopWidth: 1, borderBottomWidth: 1 },
+  floating: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+  aboveToolbar: { bottom: 0 },
+  belowToolbar: { top: 0, flexDirection: 'column-reverse' },
 });

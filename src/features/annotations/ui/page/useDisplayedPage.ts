@@ -9,6 +9,13 @@ import type { AnnotationFields } from '../../../../storage/schemas/annotation';
 import { DrawingPage, type DrawingContext } from '../../drawing/DrawingPage';
 import { useAsyncResult } from '../useAsyncResult';
 
+/** How the Reader was displaying the page. */
+export interface PageAppearance {
+  theme: PageTheme;
+  /** Fits the page's width and scrolls to this fraction of its height. `null` fits all of it. */
+  initialScrollY: number | null;
+}
+
 export interface DisplayedPage {
   page: DrawingPage;
   theme: PageTheme;
@@ -22,7 +29,7 @@ export interface DisplayedPage {
 export function useDisplayedPage(
   context: DrawingContext,
   { documentId, page: pageIndex, textPage }: AnnotationFields,
-  theme: PageTheme,
+  { theme, initialScrollY }: PageAppearance,
 ) {
   const { viewer } = useRuntime();
   const [{ width, height }, setAreaSize] = useState({ width: 0, height: 0 });
@@ -41,13 +48,14 @@ export function useDisplayedPage(
     const pageSize =
       textPage?.layout ?? (await viewer.sendCommand('getPdfPageSize', { documentId, pageIndex }));
     const page = new DrawingPage(context, pageSize, { width, height });
+    if (initialScrollY !== null) page.viewport.fillWidth(initialScrollY);
     return {
       page,
       theme: getPageTheme(textPage?.layout, theme),
       backdrop: await renderBackdrop(page.viewport.fitWidth, UNIT_RECT),
       renderBackdrop,
     };
-  }, [viewer, context, documentId, pageIndex, textPage, theme, width, height]);
+  }, [viewer, context, documentId, pageIndex, textPage, theme, initialScrollY, width, height]);
 
   const { value: displayed, failure } = useAsyncResult(loadPage);
   const onAreaLayout = (event: LayoutChangeEvent) => setAreaSize(event.nativeEvent.layout);

@@ -10,7 +10,7 @@ import { Button } from '../../../../ui/Button';
 import { useDialogs } from '../../../../ui/dialogs/DialogController';
 import { IconButton } from '../../../../ui/IconButton';
 import { Row } from '../../../../ui/Stack';
-import { SPACING, useColors, useSizeClass } from '../../../../ui/theme';
+import { SPACING, useSizeClass } from '../../../../ui/theme';
 import { useStore } from '../../../../ui/useStore';
 import { ZOOM_STEP, type Viewport } from '../../drawing/Viewport';
 import type { EditHistory } from '../../EditHistory';
@@ -25,7 +25,6 @@ interface EditorHeaderProps {
 }
 
 export function EditorHeader({ history, viewport, isSaving, onSave, onCancel }: EditorHeaderProps) {
-  const colors = useColors();
   const dialogs = useDialogs();
   const isWide = useSizeClass() !== 'compact';
   const { pages, currentIndex } = useStore(history.state);
@@ -43,7 +42,7 @@ export function EditorHeader({ history, viewport, isSaving, onSave, onCancel }: 
   }
 
   return (
-    <Row style={[styles.header, { borderColor: colors.divider }]}>
+    <Row style={styles.header}>
       <Row fill={isWide}>
         <Button label="Cancel" variant="plain" style={styles.cancel} onPress={onCancel} />
       </Row>
@@ -100,7 +99,7 @@ export function EditorHeader({ history, viewport, isSaving, onSave, onCancel }: 
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs, borderBottomWidth: 1 },
+  header: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs },
   cancel: { paddingHorizontal: SPACING.sm },
   pager: { justifyContent: 'center' },
   title: { flexShrink: 1 },

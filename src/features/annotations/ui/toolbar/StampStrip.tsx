@@ -64,6 +64,6 @@ export function StampStrip({ stamp, onChange }: StampStripProps) {
 }
 
 const styles = StyleSheet.create({
-  strip: { borderTopWidth: 1 },
+  strip: { borderTopWidth: 1, borderBottomWidth: 1, marginVertical: -1 },
   stamps: { justifyContent: 'center', padding: SPACING.xs },
 });

@@ -15,7 +15,7 @@ export function StylusHint() {
     <Row gap="sm" style={[styles.hint, { backgroundColor: colors.accentMuted }]}>
       <Icon icon={Pointer} color="accent" />
       <AppText variant="caption" style={styles.text}>
-        A stylus or mouse draws. To draw with a finger, tap this hand below.
+        A stylus or mouse draws. To draw with a finger, tap this hand in the toolbar.
       </AppText>
     </Row>
   );

@@ -17,7 +17,7 @@ import { useDialogs } from '../../../../ui/dialogs/DialogController';
 import { Icon } from '../../../../ui/Icon';
 import { IconButton } from '../../../../ui/IconButton';
 import { Row } from '../../../../ui/Stack';
-import { SPACING, useColors, useSizeClass } from '../../../../ui/theme';
+import { SPACING, useSizeClass } from '../../../../ui/theme';
 import { useStore } from '../../../../ui/useStore';
 import type { EditHistory } from '../../EditHistory';
 import { OptionButton } from './OptionButton';
@@ -60,14 +60,10 @@ interface ToolbarProps {
 
 /** One row on a tablet, which wraps into two on a phone. */
 export function Toolbar({ history, tools, onChange }: ToolbarProps) {
-  const colors = useColors();
   const { undoStack, redoStack } = useStore(history.state);
   const isWide = useSizeClass() !== 'compact';
   return (
-    <Row
-      wrap
-      style={[styles.toolbar, isWide && styles.wideToolbar, { borderColor: colors.divider }]}
-    >
+    <Row wrap style={[styles.toolbar, isWide && styles.wideToolbar]}>
       <Row role="radiogroup" aria-label="Tool">
         {TOOLS.map((tool) => {
           const { label, icon } = TOOL_BUTTONS[tool];
@@ -109,6 +105,6 @@ export function Toolbar({ history, tools, onChange }: ToolbarProps) {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { justifyContent: 'center', rowGap: SPACING.xs, padding: SPACING.xs, borderTopWidth: 1 },
+  toolbar: { justifyContent: 'center', rowGap: SPACING.xs, padding: SPACING.xs },
   wideToolbar: { columnGap: SPACING.xl },
 });
