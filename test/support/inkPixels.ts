@@ -9,7 +9,11 @@ const MAX_CHANNEL_DIFFERENCE = 45;
 const POSITION_TOLERANCE = 0.005;
 
 /** Returns the left, top, right and bottom of a color's pixels, in fractions; empty without any. */
-export async function findColorEdges(image: Buffer, hexColor: string): Promise<number[]> {
+export async function findColorEdges(
+  image: Buffer,
+  hexColor: string,
+  [minY, maxY] = [0, 1],
+): Promise<number[]> {
   const { data, info } = await sharp(image)
     .removeAlpha()
     .raw()
@@ -22,9 +26,10 @@ export async function findColorEdges(image: Buffer, hexColor: string): Promise<n
       (value, channel) =>
         Math.abs((data[pixel * 3 + channel] ?? 0) - value) <= MAX_CHANNEL_DIFFERENCE,
     );
-    if (!isMatch) continue;
+    const y = (Math.floor(pixel / info.width) + 0.5) / info.height;
+    if (!isMatch || y < minY || y > maxY) continue;
     columns.add(((pixel % info.width) + 0.5) / info.width);
-    rows.add((Math.floor(pixel / info.width) + 0.5) / info.height);
+    rows.add(y);
   }
   if (rows.size === 0) return [];
   return [Math.min(...columns), Math.min(...rows), Math.max(...columns), Math.max(...rows)];
@@ -62,10 +67,11 @@ export async function drawSampleMarks(page: Page): Promise<void> {
 export async function measureSampleMarks(image: Buffer): Promise<number[]> {
   const lineEdges = await findColorEdges(image, PEN_COLORS.Red);
   expectSameEdges(lineEdges, [0.097, 0.198, 0.5, 0.202]);
+  // The bands exclude a document's blue links, and the colored fringes of subpixel text.
   const edges = [
     ...lineEdges,
-    ...(await findColorEdges(image, PEN_COLORS.Green)),
-    ...(await findColorEdges(image, PEN_COLORS.Blue)),
+    ...(await findColorEdges(image, PEN_COLORS.Green, [0.65, 0.8])),
+    ...(await findColorEdges(image, PEN_COLORS.Blue, [0.45, 0.65])),
   ];
   expect(edges).toHaveLength(12);
   return edges;
