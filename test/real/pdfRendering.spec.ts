@@ -27,28 +27,26 @@ function listPdfs(): { title: string; filePath: string; pageCount: number }[] {
     }));
 }
 
-/** Returns the picture's grey levels, centred on zero and scaled to unit length. */
-async function getNormalizedPixels(png: Buffer): Promise<number[]> {
-  const levels = [
-    ...(await sharp(png)
-      .resize(COMPARISON_SIZE_PX, COMPARISON_SIZE_PX, { fit: 'fill' })
-      .removeAlpha()
-      .greyscale()
-      .raw()
-      .toBuffer()),
-  ];
+/** Returns the grey levels minus their mean. The outermost pixels depend on rounding, so are left out. */
+async function getPixelDeviations(png: Buffer): Promise<number[]> {
+  const levels = await sharp(png)
+    .resize(COMPARISON_SIZE_PX, COMPARISON_SIZE_PX, { fit: 'fill', kernel: 'linear' })
+    .extract({ left: 1, top: 1, width: COMPARISON_SIZE_PX - 2, height: COMPARISON_SIZE_PX - 2 })
+    .removeAlpha()
+    .greyscale()
+    .raw()
+    .toBuffer();
   const mean = levels.reduce((sum, level) => sum + level) / levels.length;
-  const deviations = levels.map((level) => level - mean);
-  const length = Math.hypot(...deviations);
-  return deviations.map((deviation) => deviation / length);
+  return Array.from(levels, (level) => level - mean);
 }
 
-async function correlatePictures(first: Buffer, second: Buffer): Promise<number> {
-  const secondPixels = await getNormalizedPixels(second);
-  return (await getNormalizedPixels(first)).reduce(
-    (sum, value, index) => sum + value * (secondPixels[index] ?? 0),
-    0,
-  );
+/** Returns Pearson's correlation, or 1 for two blank pages. */
+async function correlatePictures(firstPng: Buffer, secondPng: Buffer): Promise<number> {
+  const first = await getPixelDeviations(firstPng);
+  const second = await getPixelDeviations(secondPng);
+  if ([...first, ...second].every((deviation) => deviation === 0)) return 1;
+  const covariance = first.reduce((sum, value, index) => sum + value * (second[index] ?? 0), 0);
+  return covariance / (Math.hypot(...first) * Math.hypot(...second));
 }
 
 async function enterPassword(page: Page, password: string | undefined): Promise<void> {

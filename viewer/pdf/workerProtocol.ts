@@ -16,6 +16,11 @@ export interface PdfOperations {
 }
 export type PdfOperationName = keyof PdfOperations;
 
+/** Renders run one at a time. Any other operation is quick, and runs between a render's slices. */
+export function isRenderOperation(name: PdfOperationName): boolean {
+  return name === 'renderRegion' || name === 'analyzePage';
+}
+
 /** Each operation carries its source, so the worker can close and reopen documents at any time. */
 export interface PdfOperationRequest {
   type: 'operation';

@@ -5,9 +5,7 @@ import { createEmitter, type Unsubscribe } from '../../core/emitter';
 import { createStore, type Store } from '../../core/store';
 import type { TurnOutcome } from '../../core/TurnOutcome';
 import type { ViewerClient } from '../../core/ViewerClient';
-import { DISPLAY_SETTINGS } from '../../storage/schemas/displaySettings';
 import type { ReadingPosition } from '../../storage/schemas/readingPosition';
-import { getSettings } from '../../storage/settings';
 import { DocumentPool, type PoolDependencies } from './DocumentPool';
 import { ProgressRecorder } from './ProgressRecorder';
 import type { ReadingItem, ReadingPlan } from './readingItem';
@@ -43,7 +41,7 @@ export class ReadingSession {
   private readonly viewer: ViewerClient;
   private readonly sequence: ViewSequence;
   private readonly progress: ProgressRecorder;
-  private readonly subscriptions: Unsubscribe[];
+  private readonly unsubscribeFromRestarts: Unsubscribe;
   private hasViewerRestarted = false;
   private isClosed = false;
 
@@ -63,18 +61,12 @@ export class ReadingSession {
     });
     this.documents = new DocumentPool(dependencies);
     this.progress = new ProgressRecorder(database, plan.setListId, onSaveError);
-    this.sequence = new ViewSequence(plan.items, {
-      getEnvironment,
-      getDisplaySettings: (documentId) => getSettings(database, DISPLAY_SETTINGS, documentId),
-      isDocumentOpen: (documentId) => this.documents.isOpen(documentId),
+    this.sequence = new ViewSequence(plan.items, database, this.documents, getEnvironment);
+    this.unsubscribeFromRestarts = viewer.subscribeToRestarts(() => {
+      this.documents.forgetDocuments();
+      this.hasViewerRestarted = true;
+      void this.runOperation(() => Promise.resolve());
     });
-    this.subscriptions = [
-      viewer.subscribeToRestarts(() => {
-        this.documents.forgetDocuments();
-        this.hasViewerRestarted = true;
-        void this.runOperation(() => Promise.resolve());
-      }),
-    ];
   }
 
   /** Shows the current position with the current settings; at first, the start of the plan. */
@@ -119,7 +111,7 @@ export class ReadingSession {
     if (state.itemIndex === this.plan.items.length - 1 && isAtLastPdfView(state))
       this.progress.markSetFinished();
     this.isClosed = true;
-    for (const unsubscribe of this.subscriptions) unsubscribe();
+    this.unsubscribeFromRestarts();
     this.viewer.postCommand('hideView', {});
     this.documents.closeOtherDocuments([]);
   }

@@ -1,7 +1,10 @@
 import { clampNumber } from '../../../protocol/numbers';
 import type { Direction, View, ViewEntry, ViewOffset } from '../../../protocol/viewer/views';
-import type { DisplaySettings } from '../../storage/schemas/displaySettings';
+import type { Database } from '../../storage/Database';
+import { DISPLAY_SETTINGS } from '../../storage/schemas/displaySettings';
 import type { ReadingPosition } from '../../storage/schemas/readingPosition';
+import { getSettings } from '../../storage/settings';
+import type { DocumentPool } from './DocumentPool';
 import type { ReadingItem } from './readingItem';
 import { findStepIndex, listViewSteps, type ReadingEnvironment, type ViewStep } from './viewSteps';
 
@@ -14,12 +17,6 @@ export interface Cursor extends ViewStep {
 }
 
 export type ItemTarget = ReadingPosition | 'start' | 'end';
-
-interface SequenceInputs {
-  getEnvironment: () => ReadingEnvironment;
-  getDisplaySettings: (documentId: string) => DisplaySettings;
-  isDocumentOpen: (documentId: string) => boolean;
-}
 
 function getDirectionSign(direction: Direction): 1 | -1 {
   return direction === 'forward' ? 1 : -1;
@@ -34,14 +31,16 @@ function createCursor(itemIndex: number, itemSteps: ViewStep[], stepIndex: numbe
 export class ViewSequence {
   constructor(
     private readonly items: ReadingItem[],
-    private readonly inputs: SequenceInputs,
+    private readonly database: Database,
+    private readonly documents: DocumentPool,
+    private readonly getEnvironment: () => ReadingEnvironment,
   ) {}
 
   findCursor(itemIndex: number, target: ItemTarget): Cursor | null {
     const item = this.items[itemIndex];
-    if (!item || !this.inputs.isDocumentOpen(item.documentId)) return null;
-    const settings = this.inputs.getDisplaySettings(item.documentId);
-    const environment = this.inputs.getEnvironment();
+    if (!item || !this.documents.isOpen(item.documentId)) return null;
+    const settings = getSettings(this.database, DISPLAY_SETTINGS, item.documentId);
+    const environment = this.getEnvironment();
 
     if (typeof target === 'string' || target.kind !== 'page') {
       const steps = listViewSteps(item, settings, environment);
@@ -71,7 +70,7 @@ export class ViewSequence {
   /** A playing order belongs to one item, so its recording cannot leave that item. */
   findAdjacentItemIndex(itemIndex: number, direction: Direction): number | null {
     const adjacentIndex = itemIndex + getDirectionSign(direction);
-    return this.items[adjacentIndex] && !this.inputs.getEnvironment().isRecordingOrder
+    return this.items[adjacentIndex] && !this.getEnvironment().isRecordingOrder
       ? adjacentIndex
       : null;
   }

@@ -4,6 +4,7 @@ import { createPrintMask } from '../analysis/printMask';
 import { createWholePageRegion } from '../pageRegion';
 import {
   FontRequiredError,
+  isRenderOperation,
   type PdfOperationName,
   type PdfOperationRequest,
   type PdfOperations,
@@ -26,7 +27,7 @@ type OperationHandlers = {
 /** A document is closed after reading this much, which frees the page images that PDFium keeps. */
 const MAX_BYTES_READ_PER_OPEN = 12 * 1024 * 1024;
 
-/** Runs operations on documents, which it opens on demand. Calls must not overlap. */
+/** Runs operations on documents, which it opens on demand. Renders must not overlap. */
 export class PdfService {
   private readonly documents = new Map<string, PdfDocument>();
   private readonly fonts: FallbackFonts;
@@ -67,7 +68,7 @@ export class PdfService {
     try {
       return await this.handlers[name](document, params as never, signal);
     } finally {
-      this.checkDocument(source.documentId, document);
+      if (isRenderOperation(name)) this.checkDocument(source.documentId, document);
     }
   }
 

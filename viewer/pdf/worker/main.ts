@@ -2,6 +2,7 @@ import { createTaskQueue } from '../../../protocol/taskQueue';
 import { serializeError } from '../../../protocol/viewer/ViewerError';
 import {
   FontRequiredError,
+  isRenderOperation,
   type PdfOperationRequest,
   type PdfWorkerReply,
   type PdfWorkerRequest,
@@ -26,9 +27,10 @@ async function answerOperation(request: PdfOperationRequest): Promise<void> {
   const controller = new AbortController();
   abortControllers.set(requestId, controller);
   try {
-    const result = await enqueueServiceCall((service) =>
-      service.runOperation(request, controller.signal),
-    );
+    const runOperation = (service: PdfService) => service.runOperation(request, controller.signal);
+    const result = await (isRenderOperation(request.name)
+      ? enqueueServiceCall(runOperation)
+      : service.then(runOperation));
     postReply({ type: 'result', requestId, result }, result instanceof ImageBitmap ? [result] : []);
   } catch (error) {
     if (error instanceof FontRequiredError) {
