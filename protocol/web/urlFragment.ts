@@ -1,4 +1,4 @@
-export function removeFragment(url: string): string {
+function removeFragment(url: string): string {
   return url.replace(/#.*/, '');
 }
 

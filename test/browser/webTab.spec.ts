@@ -183,6 +183,19 @@ test('a pedal steps through a recipe after the Reading view switch was clicked',
   await expect(getWebpage(page).getByRole('heading', { name: 'Step 1 of 3' })).toBeVisible();
 });
 
+test('a link leaves the Reading view, and Back returns to it', async ({ page, startSite }) => {
+  const site = await startSite({ '/': ARTICLE_PAGE, '/pegs': createWebpage('Pegs', 'Sold out') });
+  await browseTo(page, site.origin);
+  await getReadingViewSwitch(page).click();
+  const link = getWebpage(page).locator('.reading-view').getByText('clothes pegs');
+
+  await link.click();
+  await expect(getWebpage(page).getByText('Sold out')).toBeVisible();
+  await getButton(page, 'Back').click();
+
+  await expect(link).toBeVisible();
+});
+
 test('each failure names its cause', async ({ page, startSite }) => {
   const site = await startSite({
     '/app': createWebpage('App', '<noscript>Enable JavaScript</noscript><div id="root"></div>'),

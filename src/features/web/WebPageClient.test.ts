@@ -54,6 +54,13 @@ describe('turns', () => {
     expect(commands).toMatchObject([{ type: 'configure' }]);
   });
 
+  test('the offline card can be turned past at once', async () => {
+    const { client } = createClient();
+    client.canLoad = false;
+
+    expect(await client.turnPage(FORWARD_STEP)).toBe(false);
+  });
+
   test('a page that fails can be turned past at once', async () => {
     const { client, host } = createClient();
     const turn = client.turnPage(FORWARD_STEP);

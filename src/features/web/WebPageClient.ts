@@ -21,7 +21,7 @@ export const TURN_TIMEOUT_MS = 4000;
 /** A page that crashes again within this time is not reloaded again unasked. */
 const MIN_CRASH_INTERVAL_MS = 30_000;
 
-export interface WebPageState extends WebNavigation {
+interface WebPageState extends WebNavigation {
   /** The page that takes commands. It stays while the next one loads. */
   shownPage: { url: string; title: string } | null;
 }
@@ -47,6 +47,8 @@ export class WebPageClient implements WebSurface {
 
   /** `null` while no host is mounted. */
   transport: WebPageTransport | null = null;
+  /** `false` while no host can be mounted: offline, or without a backend. */
+  canLoad = true;
   readonly state: Store<WebPageState>;
   /** `null` until the first page has reported its position. */
   readonly scrollY = createStore<number | null>(null);
@@ -97,7 +99,7 @@ export class WebPageClient implements WebSurface {
 
   /** A turn that is requested before the first page has loaded waits for it. */
   async turnPage(step: TurnStep): Promise<boolean> {
-    if (this.state.getState().failure) return false;
+    if (!this.canLoad || this.state.getState().failure) return false;
     let timer: ReturnType<typeof setTimeout> | undefined;
     const didMove = await this.pendingTurns.addRequest((requestId) => {
       timer = setTimeout(() => this.abandonTurn(requestId), TURN_TIMEOUT_MS);
@@ -159,29 +161,23 @@ export class WebPageClient implements WebSurface {
     const { data: message } = pageMessageSchema.safeParse(rawMessage);
     if (!message) return;
     switch (message.type) {
-      case 'ready': {
+      case 'ready':
         this.handleReady(message.title);
         break;
-      }
       case 'configured':
         this.updateState({ shownPage: this.loadedPage });
         if (this.options?.isReadingView && !message.isReadingView) this.missingArticles.emit();
-        {
-          this.flushTurns();
-          break;
-        }
-      case 'turned': {
+        this.flushTurns();
+        break;
+      case 'turned':
         this.pendingTurns.resolveRequest(message.requestId, message.didMove);
         break;
-      }
-      case 'scrolled': {
+      case 'scrolled':
         this.scrollY.setState(message.scrollY);
         break;
-      }
-      case 'input': {
+      case 'input':
         this.inputs.emit(message.input);
         break;
-      }
     }
   }
 }

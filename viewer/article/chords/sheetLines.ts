@@ -8,7 +8,7 @@ export interface PlacedText {
 }
 
 /** The lyrics from one chord up to the next. */
-export interface SheetSegment {
+interface SheetSegment {
   chord: string;
   lyrics: string;
 }

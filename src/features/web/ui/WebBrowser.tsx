@@ -19,7 +19,7 @@ import { useStore } from '../../../ui/useStore';
 import { CameraIndicator } from '../../gestures/ui/CameraIndicator';
 import { CameraNotice } from '../../gestures/ui/CameraNotice';
 import { useGestureTurns } from '../../gestures/ui/useGestureTurns';
-import { isSamePage } from '../webAddress';
+import { getPageUrl } from '../webAddress';
 import type { WebPageClient } from '../WebPageClient';
 import { WebPageView } from './WebPageView';
 import { WebToolbar } from './WebToolbar';
@@ -32,9 +32,11 @@ export function WebBrowser({ client }: { client: WebPageClient }) {
   const { url, canGoBack, shownPage } = useStore(client.state);
   const hasPage = shownPage !== null;
   const [turns] = useState(() => createEmitter<TurnOutcome>());
-  // The Reading view belongs to one page: a link leaves it, and Back returns to it.
-  const [readingViewUrl, setReadingViewUrl] = useState<string | null>(null);
-  const isReadingView = readingViewUrl !== null && isSamePage(readingViewUrl, url);
+  // The Reading view belongs to one page: a link leaves it, and Back returns to it. The key
+  // has both addresses, because they differ while the next page loads.
+  const pageKey = [url, shownPage?.url ?? ''].map(getPageUrl).join(' ');
+  const [readingViewKey, setReadingViewKey] = useState<string | null>(null);
+  const isReadingView = readingViewKey === pageKey;
 
   function turnPage(direction: Direction | null): void {
     if (!direction || !isFocused || dialogs.openDialogs.getState().length > 0) return;
@@ -55,7 +57,7 @@ export function WebBrowser({ client }: { client: WebPageClient }) {
   useGestureTurns(isFocused, turnPage);
   useWakeLock(isFocused && hasPage);
 
-  useEffect(() => client.subscribeToMissingArticles(() => setReadingViewUrl(null)), [client]);
+  useEffect(() => client.subscribeToMissingArticles(() => setReadingViewKey(null)), [client]);
 
   useEffect(() => {
     if (isFocused && hasPage) client.focus();
@@ -76,7 +78,7 @@ export function WebBrowser({ client }: { client: WebPageClient }) {
         <WebToolbar
           client={client}
           isReadingView={isReadingView}
-          onToggleReadingView={() => setReadingViewUrl(isReadingView ? null : url)}
+          onToggleReadingView={() => setReadingViewKey(isReadingView ? null : pageKey)}
         />
         <Column fill>
           <WebPageView client={client} isReadingView={isReadingView} onInput={handleInput} />

@@ -55,6 +55,10 @@ export function WebPageView({
 
   // A page that has loaded stays readable offline. The host loads the first page when it mounts.
   const isAwaitingConnection = !isOnline && shownPage === null;
+  const canLoad = !isAwaitingConnection && !isBackendMissing;
+  useEffect(() => {
+    client.canLoad = canLoad;
+  }, [client, canLoad]);
 
   function renderCover() {
     if (isAwaitingConnection || (!isOnline && failure)) return <OfflineCard />;
@@ -67,9 +71,7 @@ export function WebPageView({
   return (
     <Column fill>
       <Column fill style={failure !== null && styles.hidden}>
-        {!isAwaitingConnection && !isBackendMissing && (
-          <WebPageHost {...client.hostCallbacks} credentials={credentials} />
-        )}
+        {canLoad && <WebPageHost {...client.hostCallbacks} credentials={credentials} />}
       </Column>
       {cover && (
         <View
