@@ -13,7 +13,7 @@ export function WebViewViewerHost({ onTerminate, ...webViewProps }: ViewerHostPr
 
   useEffect(() => {
     if (hasFailed) {
-      // Rejects the waiting commands, so that the user sees an error instead of a spinner.
+      // Rejects the waiting commands, so that an import fails instead of waiting forever.
       onTerminate();
       const timer = setTimeout(() => setHasFailed(false), RETRY_DELAY_MS);
       return () => clearTimeout(timer);
