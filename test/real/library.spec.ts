@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
 import { createScorePdf } from '../fixtures/scorePdf';
 import {
@@ -68,26 +68,23 @@ test('every row of the published indexes becomes a tune', async ({ page }) => {
   }
 });
 
-for (const keptFraction of [0.5, 0.9]) {
-  test(`every PDF and EPUB cut to ${keptFraction} of its size is refused`, async ({ page }) => {
-    const files = ['pdf', 'epub'].flatMap((directory) =>
-      readdirSync(resolveDocument(directory)).map((name) => {
-        const buffer = readFileSync(resolveDocument(`${directory}/${name}`));
-        return {
-          name,
-          mimeType: 'application/octet-stream',
-          buffer: buffer.subarray(0, buffer.length * keptFraction),
-        };
-      }),
-    );
-    await openApp(page);
+test('every truncated PDF and EPUB is refused', async ({ page }, testInfo) => {
+  const truncatedPaths: string[] = [];
+  for (const directory of ['pdf', 'epub']) {
+    for (const name of readdirSync(resolveDocument(directory))) {
+      const bytes = readFileSync(resolveDocument(`${directory}/${name}`));
+      for (const keptFraction of [0.5, 0.9]) {
+        const path = testInfo.outputPath(`${keptFraction}-${name}`);
+        writeFileSync(path, bytes.subarray(0, bytes.length * keptFraction));
+        truncatedPaths.push(path);
+      }
+    }
+  }
+  await openApp(page);
 
-    await importFiles(page, [...files, await createScorePdf('A complete score', 1)]);
+  await importFiles(page, [...truncatedPaths, songbookPath]);
 
-    await expect(getDocumentButton(page, 'A complete score')).toBeVisible({ timeout: 120_000 });
-    await expect(page.getByRole('button', { name: /Not opened yet/ })).toHaveText([
-      /^A complete score/,
-    ]);
-    expect(await listStoredFiles(page, 'documents')).toHaveLength(1);
-  });
-}
+  await expect(getDocumentButton(page, 'songbook')).toBeVisible({ timeout: 120_000 });
+  await expect(page.getByRole('button', { name: /Not opened yet/ })).toHaveText([/^songbook/]);
+  expect(await listStoredFiles(page, 'documents')).toHaveLength(1);
+});

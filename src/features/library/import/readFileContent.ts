@@ -26,7 +26,13 @@ function extractContent(dependencies: LibraryDependencies, file: StoredFile): Pr
     const outline =
       file.type === 'pdf' ? await viewer.sendCommand('getOutline', { documentId }) : [];
     // The cache is not encrypted, so it gets no picture of a protected page.
-    const thumbnail = needsPassword ? '' : await renderThumbnail(viewer, documentId);
+    const thumbnail = needsPassword
+      ? ''
+      : await renderThumbnail(viewer, documentId).catch((error: unknown) => {
+          // A book is readable without its cover. A PDF whose first page fails is damaged.
+          if (file.type === 'epub') return '';
+          throw error;
+        });
     const tunes = convertOutlineToTunes(outline, summary.pageCount);
     return { ...summary, needsPassword, thumbnail, tunes };
   });
