@@ -1,7 +1,8 @@
 import { ViewerError, type ViewerErrorCode } from '../../../protocol/viewer/ViewerError';
 import type { DocumentSource } from '../../DocumentSource';
 import type { Size } from '../../geometry';
-import { BlobReader } from './BlobReader';
+import { BlobReader, readBlobSync } from './BlobReader';
+import { isTruncated } from './isTruncated';
 import type { Pdfium } from './pdfium';
 
 const ERROR_CODES: Record<number, ViewerErrorCode> = {
@@ -16,6 +17,7 @@ export class PdfDocument {
   bytesRead = 0;
   /** PDFium treats a failed read as a missing object, and would draw the page without it. */
   hasReadFailed = false;
+  private readonly blob: Blob;
   private readonly readCallback: number;
   private readonly fileAccess: number;
 
@@ -23,6 +25,7 @@ export class PdfDocument {
     readonly pdfium: Pdfium,
     { blob, password }: DocumentSource,
   ) {
+    this.blob = blob;
     const reader = new BlobReader(blob);
     this.readCallback = pdfium.runtime.addFunction((_context, position, pointer, byteCount) => {
       try {
@@ -48,6 +51,9 @@ export class PdfDocument {
   }
 
   getPageCount(): number {
+    if (isTruncated(this.blob.size, (start, end) => readBlobSync(this.blob.slice(start, end)))) {
+      throw new ViewerError('corruptFile', 'An object follows the last startxref');
+    }
     const pageCount = this.pdfium.api.FPDF_GetPageCount(this.handle);
     // A truncated file can still declare all of its pages.
     this.getPageSize(pageCount - 1);
