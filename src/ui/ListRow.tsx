@@ -9,6 +9,7 @@ interface ListRowProps {
   title: string;
   titleVariant?: 'body' | 'itemTitle';
   titleColor?: ColorName;
+  maxTitleLines?: number;
   subtitle?: string;
   leading?: ReactNode;
   /** Decoration at the end of the pressable area, such as a chevron. */
@@ -22,6 +23,7 @@ export function ListRow({
   title,
   titleVariant,
   titleColor,
+  maxTitleLines = 2,
   subtitle,
   leading,
   accessory,
@@ -33,7 +35,7 @@ export function ListRow({
     <>
       {leading}
       <Column fill>
-        <AppText variant={titleVariant} color={titleColor} numberOfLines={2}>
+        <AppText variant={titleVariant} color={titleColor} numberOfLines={maxTitleLines}>
           {title}
         </AppText>
         {subtitle ? (

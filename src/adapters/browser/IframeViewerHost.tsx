@@ -43,6 +43,7 @@ export function IframeViewerHost({ isInteractive, onConnect, onMessage }: Viewer
     <iframe
       ref={iframeRef}
       title="Document"
+      tabIndex={0}
       src="/viewer/index.html"
       inert={!isInteractive}
       style={{ width: '100%', height: '100%', border: 0 }}

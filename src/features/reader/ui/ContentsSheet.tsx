@@ -1,7 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { OutlineEntry } from '../../../../protocol/viewer/documents';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { useRecords } from '../../../runtime/useRecords';
@@ -31,6 +31,9 @@ interface Destination {
   controls?: ReactNode;
 }
 
+const ROW_HEIGHT = 53;
+const ROWS_ABOVE_CURRENT = 3;
+
 const EMPTY_MESSAGES = {
   Set: '',
   Contents: 'This document has no table of contents.',
@@ -40,15 +43,19 @@ type TabName = keyof typeof EMPTY_MESSAGES;
 
 function useOutlineDestinations(session: ReadingSession): Destination[] | null {
   const { database, viewer } = useRuntime();
-  const { item, itemIndex } = session.state.getState();
+  const state = session.state.getState();
+  const { item, itemIndex } = state;
   const [entries, setEntries] = useState<OutlineEntry[] | null>(null);
   useEffect(() => {
     loadContents(database, viewer, item.documentId).then(setEntries, () => setEntries([]));
   }, [database, viewer, item.documentId]);
   if (!entries) return null;
-  return entries.map(({ title, depth, pageIndex, anchor }) => {
+  const currentPage = getPageIndex(state) ?? -1;
+  const currentEntry = entries.filter((entry) => entry.pageIndex <= currentPage).at(-1);
+  return entries.map((entry) => {
+    const { title, depth, pageIndex, anchor } = entry;
     const target = parsePositionFields({ page: pageIndex, scrollY: 0, anchor });
-    return { title, depth, pageIndex, itemIndex, target };
+    return { title, depth, pageIndex, itemIndex, target, isCurrent: entry === currentEntry };
   });
 }
 
@@ -112,6 +119,8 @@ export function ContentsSheet({
     Contents: useOutlineDestinations(session)?.filter(isInItem),
     Bookmarks: useBookmarkDestinations(session).filter(isInItem),
   }[tabName];
+  const currentIndex = destinations?.findIndex((destination) => destination.isCurrent) ?? 0;
+  const rowHeight = ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale);
 
   function renderDestination({
     title,
@@ -122,23 +131,34 @@ export function ContentsSheet({
     isCurrent,
     controls,
   }: Destination) {
-    const pageNumber = pageIndex === null ? '' : pageIndex + 1;
     return (
-      <ListRow
-        title={title}
-        titleColor={isCurrent ? 'accent' : 'text'}
-        leading={depth > 0 && <View style={{ width: (Math.min(depth, 4) - 1) * SPACING.lg }} />}
-        accessory={
-          <AppText variant="caption" color="textMuted">
-            {isCurrent ? 'Playing' : pageNumber}
-          </AppText>
-        }
-        trailing={controls}
-        onPress={() => {
-          void session.goToItem(itemIndex, target);
-          onClose();
-        }}
-      />
+      <View style={{ height: rowHeight }}>
+        <ListRow
+          maxTitleLines={1}
+          title={title}
+          titleColor={isCurrent ? 'accent' : 'text'}
+          leading={depth > 0 && <View style={{ width: (Math.min(depth, 4) - 1) * SPACING.lg }} />}
+          accessory={
+            <>
+              {isCurrent && (
+                <AppText variant="overline" color="accent">
+                  Here
+                </AppText>
+              )}
+              {pageIndex !== null && (
+                <AppText variant="caption" color="textMuted">
+                  {pageIndex + 1}
+                </AppText>
+              )}
+            </>
+          }
+          trailing={controls}
+          onPress={() => {
+            void session.goToItem(itemIndex, target);
+            onClose();
+          }}
+        />
+      </View>
     );
   }
 
@@ -156,9 +176,11 @@ export function ContentsSheet({
         </View>
       )}
       <FlatList
-        key={tabName}
+        key={destinations ? tabName : 'loading'}
         data={destinations}
         renderItem={(row) => renderDestination(row.item)}
+        getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
+        initialScrollIndex={Math.max(0, currentIndex - ROWS_ABOVE_CURRENT)}
         style={styles.list}
         contentContainerStyle={styles.listContent}
         ListEmptyComponent={
