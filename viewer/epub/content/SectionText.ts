@@ -29,6 +29,10 @@ export class SectionText {
     return this.runs.at(-1)?.endOffset ?? 0;
   }
 
+  get isLonePicture(): boolean {
+    return this.runs.length === 1 && this.runs.every(({ node }) => !isTextNode(node));
+  }
+
   /** An unknown fragment leads to the start of the section. */
   getFragmentOffset(fragment: string): number {
     return this.offsetsByFragment.get(fragment) ?? 0;

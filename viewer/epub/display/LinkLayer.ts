@@ -39,6 +39,8 @@ export class LinkLayer {
 
   /** `visibleRect` is relative to the frame's unscrolled document. */
   showLinks(visibleRect: Rect): void {
+    // Most chapters have no link, and then a turn needs no layout at all.
+    if (this.links.length === 0) return;
     const { iframe, document: frameDocument } = this.frame;
     const { scrollLeft, scrollTop } = frameDocument.documentElement;
     this.element.style.translate = `${iframe.offsetLeft - scrollLeft}px ${iframe.offsetTop - scrollTop}px`;

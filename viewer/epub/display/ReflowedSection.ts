@@ -108,7 +108,12 @@ export class ReflowedSection implements SectionView {
     this.recordedStartPx = null;
     element.style.background = THEME_COLORS[view.theme].paper;
     setElementRect(frame.iframe, layout.frameRect);
-    frame.viewerStyle.textContent = createReadingStyles(layout, writing, view.theme);
+    frame.viewerStyle.textContent = createReadingStyles(
+      layout,
+      writing,
+      view.theme,
+      frame.text.isLonePicture,
+    );
     this.oversizedContent.fitToColumn(layout.columnSize);
     frame.document.documentElement.scrollTo(0, 0);
     this.links.measureLinks();

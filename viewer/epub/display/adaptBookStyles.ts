@@ -20,8 +20,8 @@ function convertToRem(value: string): string {
   return sizeRem === undefined ? value : `${sizeRem}rem`;
 }
 
-/** Returns the declaration to set in addition to, or instead of, the book's own. */
-export function adaptDeclaration(name: string, value: string): [name: string, value: string] {
+/** Returns the value that replaces the book's own in a declaration of the property `name`. */
+export function adaptValue(name: string, value: string): string {
   // A frame in scrolled flow is as tall as its chapter, so viewport units must not refer to it.
   const adaptedValue = value.includes('"')
     ? value
@@ -29,30 +29,31 @@ export function adaptDeclaration(name: string, value: string): [name: string, va
   switch (name) {
     case 'font-size':
     case 'line-height':
-      return [name, convertToRem(adaptedValue)];
+      return convertToRem(adaptedValue);
     case 'break-before':
     case 'break-after':
-      return [name, PAGE_BREAK_PATTERN.test(value) ? 'column' : value];
+      return PAGE_BREAK_PATTERN.test(value) ? 'column' : value;
     // A scrolling box cannot be divided between screens, and nothing could scroll it.
     case 'overflow-x':
     case 'overflow-y':
-      return [name, value === 'auto' || value === 'scroll' ? 'visible' : value];
+      return value === 'auto' || value === 'scroll' ? 'visible' : value;
     case 'position':
-      return [name, value === 'fixed' ? 'static' : value];
-    // Paragraphs are justified unless they inherit an alignment that the book has chosen.
+      return value === 'fixed' ? 'static' : value;
     case 'text-align':
-      return ['--book-text-align', value];
+      return value === 'justify' ? 'var(--book-justification)' : value;
     default:
-      return [name, adaptedValue];
+      return adaptedValue;
   }
 }
 
 function adaptStyle(style: CSSStyleDeclaration): void {
   for (const name of Array.from(style)) {
     const value = style.getPropertyValue(name);
-    const [newName, newValue] = adaptDeclaration(name, value);
-    if (newName !== name || newValue !== value)
-      style.setProperty(newName, newValue, style.getPropertyPriority(name));
+    const adaptedValue = adaptValue(name, value);
+    if (adaptedValue !== value)
+      style.setProperty(name, adaptedValue, style.getPropertyPriority(name));
+    // Paragraphs are justified unless they inherit an alignment that the book has chosen.
+    if (name === 'text-align') style.setProperty('--book-text-align', adaptedValue);
   }
 }
 

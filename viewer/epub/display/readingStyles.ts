@@ -38,7 +38,9 @@ const TYPOGRAPHY_RULES = `
     widows: 2;
     -webkit-text-size-adjust: none !important;
   }
-  p:not([align], :is(center, table, [align]) p) { text-align: var(--book-text-align) }
+  p:not([align], :is(center, table, [align]) p) {
+    text-align: var(--book-text-align, var(--book-justification));
+  }
   h1, h2, h3, h4, h5, h6 { line-height: 1.25; break-after: avoid; break-inside: avoid }
   h1, h2, h3, h4, h5, h6, pre, code { -webkit-hyphens: manual; hyphens: manual }
   sup, sub { line-height: 0 }
@@ -47,6 +49,18 @@ const TYPOGRAPHY_RULES = `
   div, p, section, aside, blockquote, figure, table { max-inline-size: 100% }
   [${LINK_ATTRIBUTE}] { text-decoration-line: underline; text-underline-offset: 0.15em }
   img, svg, video { max-inline-size: 100%; object-fit: contain; break-inside: avoid }`;
+
+/** Centres a cover or a plate on the screen. */
+const LONE_PICTURE_RULES = `
+  body {
+    display: flex;
+    flex-direction: column;
+    justify-content: center;
+    width: calc(100 * var(--book-vw)) !important;
+    height: calc(100 * var(--book-vh)) !important;
+    text-align: center;
+  }
+  body * { margin-block: 0 !important }`;
 
 function createThemeRules(theme: PageTheme): string {
   const { paper, ink, link } = THEME_COLORS[theme];
@@ -90,7 +104,7 @@ function createLayoutRules(layout: TextLayout, writing: WritingSystem): string {
     html {
       --book-vw: ${columnSize.width / 100}px;
       --book-vh: ${columnSize.height / 100}px;
-      --book-text-align: ${isJustified ? 'justify' : 'start'};
+      --book-justification: ${isJustified ? 'justify' : 'start'};
       display: block !important;
       width: ${frameRect.width}px !important;
       height: ${isScrolled ? 'auto' : `${frameRect.height}px`} !important;
@@ -114,8 +128,10 @@ export function createReadingStyles(
   layout: TextLayout,
   writing: WritingSystem,
   theme: PageTheme,
+  isLonePicture: boolean,
 ): string {
   return `@layer viewer {
     ${TYPOGRAPHY_RULES} ${createThemeRules(theme)} ${createLayoutRules(layout, writing)}
+    ${isLonePicture ? LONE_PICTURE_RULES : ''}
   }`;
 }
