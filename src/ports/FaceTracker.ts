@@ -14,6 +14,8 @@ export interface FaceMeasurements {
   /** Contraction of that side of the face between the brow and the corner of the mouth. */
   leftSqueeze: number;
   rightSqueeze: number;
+  /** The logarithm of the left eye's brightness over the right one's, where pixels can be read. */
+  eyeBrightnessBalance?: number;
   mouthOpening: number;
   /** Positive to the right. */
   mouthOffset: number;

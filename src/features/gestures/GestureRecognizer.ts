@@ -8,7 +8,7 @@ import {
 } from '../../storage/schemas/gestureSettings';
 import { swapFrameSides } from './faceFrames';
 import { getAssignments } from './gestureAssignments';
-import { getGestureLevel, getGesturePhase, getRequiredHoldMs, getThreshold } from './gestureRules';
+import { getGesturePhase, getRequiredHoldMs, isGestureStarting } from './gestureRules';
 import { HoldDetector } from './HoldDetector';
 import { trackerMachine, type TrackerState } from './trackerMachine';
 
@@ -30,9 +30,6 @@ export interface Recognition {
   /** No assigned gesture is under way, so the tracker may skip frames. */
   isIdle: boolean;
 }
-
-/** The fraction of its threshold at which a gesture may be starting. */
-const ONSET_FRACTION = 0.5;
 
 /** Turns the frames of one camera session into gesture events. */
 export class GestureRecognizer {
@@ -66,12 +63,14 @@ export class GestureRecognizer {
     // One expression can contain both gestures, and must not turn back when the cooldown ends.
     if (event) for (const { gesture } of assignments) this.holdDetectors[gesture].disarm();
 
-    const isIdle = assignments.every(
-      ({ gesture }) =>
-        getGestureLevel(gesture, frame) <
-        getThreshold(settings.sensitivity[gesture]) * ONSET_FRACTION,
-    );
     const turnProgress = Math.max(0, ...assignments.map(({ gesture }) => holdProgress[gesture]));
+    // During a cooldown every frame is needed, to see a brief release between two gestures.
+    const isIdle =
+      state !== 'cooldown' &&
+      turnProgress === 0 &&
+      !assignments.some(({ gesture }) =>
+        isGestureStarting(gesture, frame, settings.sensitivity[gesture]),
+      );
     return { frame, state, event, holdProgress, turnProgress, isIdle };
   }
 

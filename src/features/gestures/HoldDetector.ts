@@ -1,7 +1,7 @@
 import type { GesturePhase } from './gestureRules';
 
 /** A longer gap between frames is a stall: what the face did during it is unknown. */
-const MAX_FRAME_GAP_MS = 250;
+export const MAX_FRAME_GAP_MS = 250;
 /** One frame at the lowest supported rate, 10 fps. */
 const MAX_CREDIT_MS = 100;
 

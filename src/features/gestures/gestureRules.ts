@@ -12,6 +12,7 @@ const MIN_EYE_DIFFERENCE = 0.2;
 const MIN_WINK_MS = 150;
 /** Hysteresis: a level that wavers around the threshold is one gesture, not several. */
 const RELEASE_FRACTION = 2 / 3;
+const ONSET_FRACTION = 1 / 2;
 
 const LEVEL_READERS: Record<Gesture, (frame: FaceFrame) => number> = {
   rightWink: (frame) => 1 - frame.rightEyeOpen,
@@ -59,6 +60,17 @@ export function isOtherEyeOpen(wink: Gesture, { leftEyeOpen, rightEyeOpen }: Fac
   const [winkingEye, otherEye] =
     wink === 'rightWink' ? [rightEyeOpen, leftEyeOpen] : [leftEyeOpen, rightEyeOpen];
   return otherEye > OPEN_EYE_LEVEL && roundLevel(otherEye - winkingEye) >= MIN_EYE_DIFFERENCE;
+}
+
+/** Whether `gesture` may be starting. Two lowered eyelids, as over a keyboard, start nothing. */
+export function isGestureStarting(
+  gesture: Gesture,
+  frame: FaceFrame,
+  sensitivity: number,
+): boolean {
+  const level = getGestureLevel(gesture, frame);
+  const sharedLevel = isWink(gesture) ? 1 - Math.max(frame.leftEyeOpen, frame.rightEyeOpen) : 0;
+  return level - sharedLevel >= getThreshold(sensitivity) * ONSET_FRACTION;
 }
 
 export function getGesturePhase(

@@ -11,7 +11,7 @@ import {
 } from './vectors';
 
 /** MediaPipe's output for one face in an upright, unmirrored frame. */
-export interface FaceLandmarks {
+export interface FaceLandmarks extends Pick<Face, 'eyeBrightnessBalance'> {
   /** x, y and z of each of the 478 landmarks. x and z are fractions of the width, y of the height. */
   coordinates: ArrayLike<number>;
   frameWidth: number;
@@ -23,7 +23,7 @@ export interface FaceLandmarks {
 /** The height of a typical open eye over its width. */
 const OPEN_EYE_RATIO = 0.29;
 /** How far each full expression moves the face, as fractions of its width. */
-const FULL_MOVEMENT = { squeeze: 0.1, mouthOpening: 0.25, mouthOffset: 0.06, browRaise: 0.045 };
+const FULL_MOVEMENT = { squeeze: 0.1, mouthOpening: 0.225, mouthOffset: 0.055, browRaise: 0.052 };
 /** In a narrower face, an eye's opening is less than 3 px. */
 const MIN_FACE_WIDTH_PX = 50;
 
@@ -68,6 +68,7 @@ export function measureLandmarks(landmarks: FaceLandmarks): Face {
     centerX: center[0],
     centerY: center[1],
     width,
+    eyeBrightnessBalance: landmarks.eyeBrightnessBalance,
     isTooFar: width * frameSize < MIN_FACE_WIDTH_PX,
     outline: [...left.contours, ...right.contours].map((contour) =>
       contour.map(getPoint).map(([x, y]) => [x, y]),

@@ -1,6 +1,6 @@
 import type { FaceMeasurements, FaceOutline } from '../../../ports/FaceTracker';
 
-const POINTS_PER_ELLIPSE = 24;
+const POINTS_PER_ELLIPSE = 36;
 
 /** Draws a face from its measurements, for a tracker that reports no contours. */
 export function createSchematicOutline(face: FaceMeasurements): FaceOutline {

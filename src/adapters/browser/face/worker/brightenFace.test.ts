@@ -4,8 +4,7 @@ function brightenGray(value: number): number[] {
   const data = new Uint8ClampedArray(32 * 32 * 4).map((_, index) =>
     index % 4 === 3 ? 255 : value,
   );
-  brightenFace({ data, width: 32, height: 32 });
-  return [...data.subarray(0, 4)];
+  return [...brightenFace({ data, width: 32, height: 32 }).subarray(0, 4)];
 }
 
 test('a dark face is lifted to 60 % and stays opaque', () => {

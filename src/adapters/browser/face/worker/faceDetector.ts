@@ -1,5 +1,7 @@
 import type { FaceMesh, InputImage, NormalizedLandmarkList, Options } from '@mediapipe/face_mesh';
 import type { FaceLandmarks } from '../../../common/face/landmarkMapping';
+import { brightenFace } from './brightenFace';
+import { measureEyeBrightnessBalance } from './eyeBrightness';
 import type { DetectFaces } from './FaceFollower';
 import type { FrameSize, Region } from './regions';
 
@@ -48,12 +50,13 @@ interface DetectorOptions {
   inputSize: number;
   /** The model sees the mirror image. The coordinates are still those of the frame itself. */
   isMirrored?: boolean;
-  preprocess?: (pixels: ImageData) => void;
+  /** Each region is centred on one face, which is brightened and whose eyes are measured. */
+  isFaceCrop?: boolean;
 }
 
 export async function createFaceDetector(
   model: FaceMesh,
-  { modelOptions, inputSize, isMirrored = false, preprocess }: DetectorOptions,
+  { modelOptions, inputSize, isMirrored = false, isFaceCrop = false }: DetectorOptions,
 ): Promise<DetectFaces<ImageBitmap, DetectedFace>> {
   const canvas = new OffscreenCanvas(inputSize, inputSize);
   const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true });
@@ -77,12 +80,17 @@ export async function createFaceDetector(
     context.fillRect(-inputSize / 2, -inputSize / 2, inputSize, inputSize);
     const [left, top] = [-region.centerX * scale, -region.centerY * scale];
     context.drawImage(frame, left, top, frame.width * scale, frame.height * scale);
-    if (preprocess) {
-      const pixels = context.getImageData(0, 0, inputSize, inputSize);
-      preprocess(pixels);
-      context.putImageData(pixels, 0, 0);
-    }
+    const pixels = isFaceCrop ? context.getImageData(0, 0, inputSize, inputSize) : null;
+    if (pixels) context.putImageData(new ImageData(brightenFace(pixels), inputSize), 0, 0);
     await model.send({ image: canvas as unknown as InputImage });
-    return faces.map((points) => locateFace(points, region, frame, isMirrored));
+
+    return faces.map((points) => {
+      const face = locateFace(points, region, frame, isMirrored);
+      if (pixels) {
+        const balance = measureEyeBrightnessBalance(pixels, points);
+        face.landmarks.eyeBrightnessBalance = isMirrored ? -balance : balance;
+      }
+      return face;
+    });
   };
 }

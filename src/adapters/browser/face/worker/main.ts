@@ -1,5 +1,4 @@
 import { createTaskQueue } from '../../../../../protocol/taskQueue';
-import { brightenFace } from './brightenFace';
 import { createFaceDetector, type DetectedFace } from './faceDetector';
 import { FaceFollower } from './FaceFollower';
 import { loadFaceMesh } from './loadFaceMesh';
@@ -13,7 +12,7 @@ async function loadDetectors() {
       modelOptions: { refineLandmarks: true },
       inputSize: 256,
       isMirrored,
-      preprocess: brightenFace,
+      isFaceCrop: true,
     });
   const detectPlain = await createCropDetector(false);
   const detectMirrored = await createCropDetector(true);

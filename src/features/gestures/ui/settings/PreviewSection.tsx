@@ -67,15 +67,17 @@ export function PreviewSection({ draft, onChange }: DraftFieldsProps) {
             higher sensitivity needs a smaller movement.
           </AppText>
         </Column>
-        {GESTURES.map((gesture) => (
-          <SensitivityRow
-            key={gesture}
-            gesture={gesture}
-            isLive={isLive}
-            draft={draft}
-            onChange={onChange}
-          />
-        ))}
+        <Column>
+          {GESTURES.map((gesture) => (
+            <SensitivityRow
+              key={gesture}
+              gesture={gesture}
+              isLive={isLive}
+              draft={draft}
+              onChange={onChange}
+            />
+          ))}
+        </Column>
         <SwitchRow
           label="Swap left and right"
           description="For a camera that mirrors: your right wink moves the Left wink bar."

@@ -1,0 +1,142 @@
+import type { Face } from '../../../ports/FaceTracker';
+import {
+  GESTURE_SETTINGS,
+  mapGestures,
+  type GestureSettings,
+} from '../../../storage/schemas/gestureSettings';
+import { GestureRecognizer } from '../GestureRecognizer';
+import { FaceNormalizer } from './FaceNormalizer';
+import { mapMeasurements } from './measurements';
+
+type ReadingScript = [changes: Partial<Face>, durationMs: number][];
+
+const TYPICAL_FACE: Face = {
+  ...mapMeasurements(() => 0),
+  leftEyeOpening: 1,
+  rightEyeOpening: 1,
+  width: 0.2,
+  isTooFar: false,
+  outline: [],
+};
+const RIGHT_WINK = { rightEyeOpening: 0.3, leftEyeOpening: 0.75, rightSqueeze: 0.6 };
+const HEAD_TILTS = { forwardGesture: 'headTiltRight', backGesture: 'headTiltLeft' } as const;
+
+function normalizeScript(script: ReadingScript) {
+  const normalizer = new FaceNormalizer();
+  return script
+    .flatMap(([changes, durationMs]) =>
+      Array<Face>(durationMs / 50).fill({ ...TYPICAL_FACE, ...changes }),
+    )
+    .map((face, index) => normalizer.normalizeReading({ timestamp: index * 50, face }));
+}
+
+function getGestures(script: ReadingScript, changes?: Partial<GestureSettings>) {
+  const recognizer = new GestureRecognizer();
+  const settings = { ...GESTURE_SETTINGS.defaults, ...changes };
+  return normalizeScript(script).flatMap(
+    (frame) => recognizer.recognizeFrame(frame, settings).event?.gesture ?? [],
+  );
+}
+
+test.each<[string, Partial<Face>]>([
+  ['in which the open eye narrows', RIGHT_WINK],
+  ['of the eyelid alone', { rightEyeOpening: 0.3, eyeBrightnessBalance: -0.1 }],
+  ['from a tracker without pixels', { ...RIGHT_WINK, eyeBrightnessBalance: undefined }],
+])('a wink %s turns', (_, changes) => {
+  expect(
+    getGestures([
+      [{}, 1000],
+      [changes, 500],
+    ]),
+  ).toEqual(['rightWink']);
+});
+
+test.each<[string, Partial<Face>]>([
+  ['an uneven blink', { rightEyeOpening: 0.1, leftEyeOpening: 0.4 }],
+  ['a wink with the head turned', { ...RIGHT_WINK, yawDeg: 25 }],
+  ['a wink with the head lowered', { ...RIGHT_WINK, pitchDeg: 25 }],
+  ['a wink on a face elsewhere in the picture', { ...RIGHT_WINK, centerX: 0.4 }],
+  ['a covered eye', { rightEyeOpening: 0.35, eyeBrightnessBalance: 0.5 }],
+  ['a covered eye without pixels', { rightEyeOpening: 0.35, eyeBrightnessBalance: undefined }],
+])('%s turns nothing', (_, changes) => {
+  expect(
+    getGestures([
+      [{}, 4000],
+      [changes, 3000],
+      [{}, 1000],
+    ]),
+  ).toEqual([]);
+});
+
+test('an eye that stays covered for a minute turns nothing', () => {
+  const covered = { rightEyeOpening: 0.35, eyeBrightnessBalance: 0.5 };
+  expect(
+    getGestures([
+      [{}, 20_000],
+      [covered, 60_000],
+      [{}, 20_000],
+    ]),
+  ).toEqual([]);
+});
+
+test('a wink turns for a user who sits at an angle to the camera', () => {
+  expect(
+    getGestures([
+      [{ yawDeg: 25 }, 1000],
+      [{ ...RIGHT_WINK, yawDeg: 25 }, 500],
+    ]),
+  ).toEqual(['rightWink']);
+});
+
+test('opening an eye that was closed from the start turns nothing', () => {
+  expect(
+    getGestures([
+      [RIGHT_WINK, 2000],
+      [{}, 2000],
+    ]),
+  ).toEqual([]);
+});
+
+test('a half-closed eye turns only at a higher sensitivity', () => {
+  const script: ReadingScript = [
+    [{}, 1000],
+    [{ rightEyeOpening: 0.65 }, 500],
+  ];
+  expect(getGestures(script)).toEqual([]);
+  expect(getGestures(script, { sensitivity: mapGestures(() => 8) })).toEqual(['rightWink']);
+});
+
+test('a violinist who straightens their head turns nothing', () => {
+  expect(
+    getGestures(
+      [
+        [{ rollDeg: -20 }, 5000],
+        [{ rollDeg: 2 }, 1000],
+      ],
+      HEAD_TILTS,
+    ),
+  ).toEqual([]);
+});
+
+test('a tilt that turns for a still player is ignored while they sway', () => {
+  const tilt: ReadingScript = [[{ rollDeg: 17 }, 400]];
+  const sway = [0, 4, 8, 4, 0, -4, -8, -4, 0, 4].map((rollDeg): ReadingScript[0] => [
+    { rollDeg },
+    300,
+  ]);
+  expect(getGestures([[{}, 3000], ...tilt], HEAD_TILTS)).toEqual(['headTiltRight']);
+  expect(getGestures([...sway, ...tilt], HEAD_TILTS)).toEqual([]);
+});
+
+test('the mouth and the brows are measured from their own rest', () => {
+  const frames = normalizeScript([
+    [{ mouthOpening: 0.3, browRaise: 4 }, 1000],
+    [{ mouthOpening: 1, browRaise: 4.8 }, 200],
+  ]);
+  expect(frames.at(-1)?.mouthOpen).toBeCloseTo(0.7);
+  expect(frames.at(-1)?.browRaise).toBeCloseTo(0.8);
+});
+
+test('a face beyond the range of the tracker is reported as too far', () => {
+  expect(normalizeScript([[{ isTooFar: true }, 50]])).toMatchObject([{ limitation: 'tooFar' }]);
+});
