@@ -48,7 +48,7 @@ describeBackend("the app's transfers under faults", (fixture) => {
 
   async function startDevice(baseUrl: string, platform?: PhonePlatform): Promise<void> {
     const library = locateLibrary(baseUrl, platform);
-    device = await CloudDevice.start(library, library.fileStore);
+    device = await CloudDevice.start(library, { fileStore: library.fileStore });
     score = await device.addDocument('Symphony', CONTENT);
   }
 

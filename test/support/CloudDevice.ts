@@ -40,15 +40,23 @@ export function installFakeClock(): void {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
 }
 
-export async function openDeviceStorage(
-  fileStore: FileStore = new MemoryFileStore(),
+interface PersistentStores {
+  fileStore?: FileStore;
+  recordStore?: MemoryKeyValueStore;
+  cacheStore?: MemoryKeyValueStore;
+}
+
+export async function openDeviceStorage({
+  fileStore = new MemoryFileStore(),
   recordStore = new MemoryKeyValueStore(),
-) {
+  cacheStore = new MemoryKeyValueStore(),
+}: PersistentStores = {}) {
   const database = await Database.open(recordStore);
   await Promise.all([database.loadCollection(DOCUMENTS), database.loadCollection(SET_LISTS)]);
   const dependencies = {
     database,
     fileStore,
+    cacheStore,
     connectivity: createStore(true),
     appVisibility: createStore(true),
     deviceName: 'Tablet',
@@ -67,12 +75,8 @@ export class CloudDevice {
     readonly session: CloudSession,
   ) {}
 
-  static async start(
-    library: TestLibrary,
-    fileStore?: FileStore,
-    recordStore?: MemoryKeyValueStore,
-  ) {
-    const storage = await openDeviceStorage(fileStore, recordStore);
+  static async start(library: TestLibrary, stores?: PersistentStores) {
+    const storage = await openDeviceStorage(stores);
     const store = library.createStore(storage.fileStore);
     const session = await startCloudSession({ ...storage, store, libraryId: library.libraryId });
     return new CloudDevice(library, storage, session);
@@ -81,7 +85,7 @@ export class CloudDevice {
   /** Returns a new launch of the app on the same storage. */
   restart(library = this.library): Promise<CloudDevice> {
     this.session.stop();
-    return CloudDevice.start(library, this.storage.fileStore, this.storage.recordStore);
+    return CloudDevice.start(library, this.storage);
   }
 
   getRecords<Value extends StoredRecord>(definition: CollectionDefinition<Value>) {

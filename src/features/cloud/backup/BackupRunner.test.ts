@@ -44,6 +44,18 @@ describe('a backup', () => {
     expect(uploadBlob).toHaveBeenCalledTimes(1);
   });
 
+  it('after a launch encodes only the part that changed before it', async () => {
+    await device.saveInk(score.id, ['#000000']);
+    const firstId = await device.createBackup();
+    jest.advanceTimersByTime(1);
+    await device.saveInk(score.id, ['#ff0000']);
+    device = await device.restart();
+    const hashFile = jest.spyOn(device.storage.fileStore, 'hashFile');
+
+    expect(await device.createBackup()).not.toBe(firstId);
+    expect(new Set(hashFile.mock.calls.flat()).size).toBe(1);
+  });
+
   it('does not load ink into memory', async () => {
     await device.saveInk(score.id, ['#000000']);
     device = await device.restart();

@@ -6,18 +6,21 @@ import type { RecordWrite } from '../../../storage/WriteBatch';
 import type { CloudDependencies } from '../CloudDependencies';
 import { runWithTemporaryFile } from '../temporaryFiles';
 import { BACKUP_COLLECTIONS, type BackupCollection } from './backupCollections';
-import { groupRecordIds, writeRecordPart } from './recordParts';
+import { getFingerprint, groupRecordIds, writeRecordPart } from './recordParts';
 
 interface RecordGroup {
   definition: CollectionDefinition<StoredRecord>;
   ids: string[];
   /** Changes when a record of the group is written, or the group gains or loses one. */
   version: string;
+  /** Where the `cacheStore` keeps the group's last part, as `SHA256 FINGERPRINT`. */
+  cacheKey: string;
 }
 
 /**
- * Uploads the library's records as many small parts. A part is read again only after one of its
- * records has changed, and no step is long enough to delay a page turn.
+ * Uploads the library's records as many small parts, so that no step delays a page turn. The first
+ * backup after a launch reads each part's records to see whether they have changed. Later ones read
+ * only the parts that were written to.
  */
 export class RecordUploader {
   /** By `COLLECTION/ID`, since this object was created. */
@@ -63,30 +66,35 @@ export class RecordUploader {
     if (cachedGroups) return cachedGroups;
 
     const allIds = this.dependencies.database.listIds(definition);
-    const groups = groupRecordIds(allIds, recordsPerPart).map((ids) => {
+    const groups = groupRecordIds(allIds, recordsPerPart).map((ids, groupIndex) => {
       const keys = ids.map((id) => `${definition.name}/${id}`);
       const version = keys.map((key) => `${key}@${this.writeCounts.get(key) ?? 0}`).join();
-      return { definition, ids, version };
+      return { definition, ids, version, cacheKey: `backupPart/${definition.name}/${groupIndex}` };
     });
     this.groupsByCollection.set(definition.name, groups);
     return groups;
   }
 
   private async uploadGroup(
-    { definition, ids }: RecordGroup,
+    { definition, ids, cacheKey }: RecordGroup,
     storedHashes: ReadonlySet<string>,
     signal: AbortSignal,
   ): Promise<string> {
-    const { database, fileStore, store } = this.dependencies;
+    const { database, fileStore, cacheStore, store } = this.dependencies;
     const envelopes = await database.readEnvelopes(definition, ids);
+    const entries = ids.map((id): [string, string] => [id, envelopes.get(id) ?? '']);
+    const fingerprint = getFingerprint(entries);
+    const cachedPart = (await cacheStore.getMany([cacheKey]))[cacheKey] ?? '';
+    const [cachedHash = ''] = cachedPart.split(' ', 1);
+    const wasWritten = ids.some((id) => this.writeCounts.has(`${definition.name}/${id}`));
+    const isUnchanged = !wasWritten && cachedPart === `${cachedHash} ${fingerprint}`;
+    if (isUnchanged && storedHashes.has(cachedHash)) return cachedHash;
+
     return runWithTemporaryFile(fileStore, async (path) => {
-      await writeRecordPart(
-        fileStore,
-        path,
-        ids.map((id) => [id, envelopes.get(id) ?? '']),
-      );
+      await writeRecordPart(fileStore, path, entries);
       const sha256 = await fileStore.hashFile(path);
       if (!storedHashes.has(sha256)) await store.uploadBlob({ path, sha256 }, { signal });
+      await cacheStore.setMany({ [cacheKey]: `${sha256} ${fingerprint}` });
       return sha256;
     });
   }

@@ -8,6 +8,8 @@ declare const TextDecoder: new () => { decode(bytes: Uint8Array): string };
 /** On phones each write is converted to base64 on the thread that also turns pages. */
 const WRITE_SIZE_BYTES = 128 * 1024;
 
+const TIMESTAMP_PATTERN = /"(?:updatedAt|deletedAt)":"([^"]*)"/;
+
 /** Pairs of a record's ID and its stored JSON, which includes its format version. */
 const recordPartSchema = z.array(z.tuple([z.string().min(1), z.string()]));
 type RecordPartEntries = z.infer<typeof recordPartSchema>;
@@ -30,6 +32,14 @@ export function groupRecordIds(ids: string[], groupSize: number): string[][] {
   const groups = Array.from({ length: groupCount }, (): string[] => []);
   for (const id of ids) groups[hashId(id) % groupCount]?.push(id);
   return groups.filter((group) => group.length > 0).map((group) => group.sort());
+}
+
+/**
+ * Identifies the records' versions without hashing their content. An edit changes a record's
+ * timestamp, and a merge that keeps the timestamp changes its length.
+ */
+export function getFingerprint(entries: RecordPartEntries): string {
+  return entries.map(([id, json]) => [id, TIMESTAMP_PATTERN.exec(json)?.[1], json.length]).join();
 }
 
 /** `path` must not exist yet. */

@@ -3,7 +3,6 @@ import {
   createFolderLibrary,
   installFakeClock,
 } from '../../../../test/support/CloudDevice';
-import { MemoryKeyValueStore } from '../../../../test/support/MemoryKeyValueStore';
 import { ANNOTATIONS } from '../../../storage/schemas/annotation';
 import { BOOKMARKS } from '../../../storage/schemas/bookmark';
 import { DISPLAY_SETTINGS } from '../../../storage/schemas/displaySettings';
@@ -30,7 +29,7 @@ const listInkColors = (device: CloudDevice) =>
   device.getRecords(ANNOTATIONS).flatMap(({ strokes }) => strokes.map(({ color }) => color));
 
 function deleteScore({ storage }: CloudDevice): Promise<void> {
-  return deleteDocument({ ...storage, cacheStore: new MemoryKeyValueStore() }, score.id);
+  return deleteDocument(storage, score.id);
 }
 
 async function restoreTabletOnPhone() {

@@ -10,11 +10,9 @@ import { CloudConnector } from '../CloudConnector';
 import { CloudContext } from './CloudContext';
 
 function createConnector({ services, database, viewer }: Runtime, dialogs: DialogController) {
-  const { fileStore, cacheStore, connectivity, appVisibility, deviceName } = services;
-
   async function importCloudFile(file: ExternalFile, signal?: AbortSignal): Promise<void> {
     try {
-      await importFile({ database, viewer, fileStore, cacheStore }, file, {
+      await importFile({ ...services, database, viewer }, file, {
         signal,
         askForPassword: (tryPassword) => promptForPassword(dialogs, file.name, tryPassword),
       });
@@ -25,14 +23,7 @@ function createConnector({ services, database, viewer }: Runtime, dialogs: Dialo
     }
   }
 
-  return new CloudConnector(services, {
-    database,
-    fileStore,
-    connectivity,
-    appVisibility,
-    deviceName,
-    importFile: importCloudFile,
-  });
+  return new CloudConnector(services, { ...services, database, importFile: importCloudFile });
 }
 
 /** Sits outside the navigator, so transfers and backups continue on any screen. */
