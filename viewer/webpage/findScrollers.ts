@@ -18,10 +18,11 @@ function getVisibleArea(scroller: Element): number {
   return width * height;
 }
 
-function findLargestInnerScroller(page: Document): Element | undefined {
+/** Samples the screen in rows at `yFractions` of its height. */
+function findLargestInnerScroller(page: Document, yFractions: number[]): Element | undefined {
   const { x, y, width, height } = getScreenRect(page);
   const elements = SAMPLE_FRACTIONS.flatMap((xFraction) =>
-    SAMPLE_FRACTIONS.flatMap((yFraction) =>
+    yFractions.flatMap((yFraction) =>
       listAncestors(findElementAt(page, { x: x + width * xFraction, y: y + height * yFraction })),
     ),
   );
@@ -33,15 +34,16 @@ function findLargestInnerScroller(page: Document): Element | undefined {
 /** Lists the elements that a turn tries to scroll, in order. */
 export function findScrollers(page: Document): Element[] {
   const rootScroller = getRootScroller(page);
-  const innerScroller = findLargestInnerScroller(page);
+  const screenRect = getScreenRect(page);
+  const isPageShort = getScrollRange(rootScroller) < screenRect.height / 4;
+  // Hit tests are slow in a long page. There only a main pane counts, which crosses the middle row.
+  const innerScroller = findLargestInnerScroller(page, isPageShort ? SAMPLE_FRACTIONS : [0.5]);
   if (!innerScroller) return [rootScroller];
 
-  const screenRect = getScreenRect(page);
   const { width, height } = getVisibleRect(innerScroller);
   const isMainPane = width >= screenRect.width / 3 && height >= screenRect.height / 2;
   if (isMainPane) return [innerScroller, rootScroller];
   // In a long page a small scroller is a menu or a widget. In a short one it holds the content.
-  const isPageShort = getScrollRange(rootScroller) < screenRect.height / 4;
   return isPageShort ? [rootScroller, innerScroller] : [rootScroller];
 }
 
