@@ -11,7 +11,7 @@ export function getInkPageSize({ width, height }: Size): Size {
 /** Closed polygons in ink units, which are filled by the nonzero rule. */
 export type Outline = Point[][];
 
-/** Returns SVG path data, which a canvas `Path2D` also accepts. */
+/** Returns SVG path data. */
 export function formatPathData(outline: Outline): string {
   return outline.map((polygon) => `M${polygon.map(({ x, y }) => `${x} ${y}`).join('L')}Z`).join('');
 }

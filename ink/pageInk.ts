@@ -9,14 +9,29 @@ const inkSizeSchema = z.number().positive().max(1);
 export const inkColorSchema = z.string().regex(/^#[0-9a-f]{6}$/i);
 export const stampNameSchema = z.enum(STAMP_NAMES);
 
+function isFraction(value: unknown): boolean {
+  return typeof value === 'number' && value >= 0 && value <= 1;
+}
+
+function isPoint(value: unknown): boolean {
+  return Array.isArray(value) && value.length === 2 && value.every(isFraction);
+}
+
+/** Validates in place. `z.array` would copy every sample of a document before its first page shows. */
+function createSampleListSchema<Sample>(isSample: (value: unknown) => boolean) {
+  return z.custom<Sample[]>(
+    (list) => Array.isArray(list) && list.length > 0 && list.every(isSample),
+  );
+}
+
 const strokeSchema = z.object({
   tool: z.enum(['pen', 'highlighter', 'eraser']),
   color: inkColorSchema,
   width: inkSizeSchema,
   /** In fractions of the page's rotated crop box, from its top left corner. */
-  points: z.array(z.tuple([fractionSchema, fractionSchema])).min(1),
+  points: createSampleListSchema<[x: number, y: number]>(isPoint),
   /** One value per point. Absent if the pointer reported no pressure. */
-  pressures: z.array(fractionSchema).optional(),
+  pressures: createSampleListSchema<number>(isFraction).optional(),
   /** Makes a pen stroke a symbol, centered on its only point, with `width` as the font size. */
   stamp: stampNameSchema.optional(),
   /** The index of the first stroke that an eraser affects. Only a merge sets it. */

@@ -11,7 +11,7 @@ import { getStampOutline } from './stamps/stampOutline';
 export const NEUTRAL_PRESSURE = 0.5;
 const PEN_THINNING = 0.6;
 const SAMPLE_SPACING_UNITS = 70;
-const OUTLINE_TOLERANCE_UNITS = 1.5;
+const OUTLINE_TOLERANCE_UNITS = 2;
 /** A fraction of the tip's width. Offsetting a curve with all of its jitter is too slow to draw. */
 const WIDE_TIP_TOLERANCE = 0.04;
 

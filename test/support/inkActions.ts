@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { expect, type CDPSession, type Locator, type Page } from '@playwright/test';
+import type { CDPSession, Locator, Page } from '@playwright/test';
 import type { Point } from '../../protocol/geometry';
 import { getButton, pressReaderButton } from './appActions';
 import { getClientRect } from './readerActions';
@@ -18,7 +18,7 @@ export async function openEditor(page: Page): Promise<void> {
 
 export async function saveMarkings(page: Page): Promise<void> {
   await getButton(page, 'Save').click();
-  await expect(getEditorPage(page)).toBeHidden();
+  await getEditorPage(page).waitFor({ state: 'detached' });
 }
 
 export async function selectOptions(page: Page, ...names: string[]): Promise<void> {

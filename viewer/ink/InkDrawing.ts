@@ -1,11 +1,19 @@
 import { getDisplayColor } from '../../ink/inkColor';
 import { createInkShapes } from '../../ink/inkShapes';
-import { formatPathData, getInkPageSize } from '../../ink/inkUnits';
+import { getInkPageSize, type Outline } from '../../ink/inkUnits';
 import { layOutNote } from '../../ink/noteLayout';
 import type { PageInk } from '../../ink/pageInk';
 import { normalizeRect, uniteRects, type Rect, type Size } from '../../protocol/geometry';
 import type { PageTheme } from '../../protocol/viewer/views';
 import { fillNoteLine, getNoteFont } from './canvasText';
+
+function createPath(outline: Outline): Path2D {
+  const path = new Path2D();
+  for (const polygon of outline) {
+    polygon.forEach(({ x, y }, index) => (index === 0 ? path.moveTo(x, y) : path.lineTo(x, y)));
+  }
+  return path;
+}
 
 /** A page's ink, with its geometry computed once for painting at any scale. */
 export class InkDrawing {
@@ -17,7 +25,7 @@ export class InkDrawing {
     this.size = getInkPageSize(pageSize);
     this.shapes = createInkShapes(strokes, this.size).map(({ outline, ...shape }) => ({
       ...shape,
-      path: new Path2D(formatPathData(outline)),
+      path: createPath(outline),
     }));
     this.notes = notes.map((note) => ({ ...layOutNote(note, this.size), color: note.color }));
   }
