@@ -1,4 +1,5 @@
 const JPEG_QUALITY = 0.88;
+const MAX_SYNC_ENCODE_PIXEL_COUNT = 512 * 512;
 
 /** Moves `bitmap` into a new canvas without copying its pixels. */
 export function createBitmapCanvas(bitmap: ImageBitmap): HTMLCanvasElement {
@@ -19,8 +20,12 @@ export function releaseCanvas(canvas: HTMLCanvasElement): void {
   canvas.getContext('bitmaprenderer')?.transferFromImageBitmap(null);
 }
 
-/** Returns a JPEG data URI. Unlike `toDataURL`, this does not block the main thread. */
+/** Returns a JPEG data URI, without blocking the main thread on a large canvas. */
 export function encodeCanvas(canvas: HTMLCanvasElement): Promise<string> {
+  // `toBlob` waits for idle time, which a hidden WebView on Android may not get for seconds.
+  if (canvas.width * canvas.height <= MAX_SYNC_ENCODE_PIXEL_COUNT) {
+    return Promise.resolve(canvas.toDataURL('image/jpeg', JPEG_QUALITY));
+  }
   return new Promise((resolve, reject) => {
     const reader = new FileReader();
     reader.onload = () => resolve(reader.result as string);

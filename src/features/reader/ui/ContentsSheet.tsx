@@ -18,6 +18,7 @@ import { selectBookmarks } from '../bookmarks';
 import { loadContents } from '../contents';
 import { containsPage } from '../playingOrder';
 import type { ReadingSession } from '../ReadingSession';
+import { getPageIndex } from '../readingState';
 import type { ItemTarget } from '../ViewSequence';
 import { useBookmarkActions } from './useBookmarkActions';
 
