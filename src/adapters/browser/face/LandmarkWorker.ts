@@ -1,12 +1,6 @@
 import { PendingRequests } from '../../../../protocol/pendingRequests';
 import type { FaceLandmarks } from '../../common/face/landmarkMapping';
-import type { LandmarkReply, LandmarkRequest } from './worker/messages';
-
-/** Takes ownership of `frame`. */
-export type FindLandmarks = (
-  frame: ImageBitmap,
-  timestamp: number,
-) => Promise<FaceLandmarks | null>;
+import type { LandmarkReply, WorkerMessage } from './worker/messages';
 
 const WORKER_URL = '/face/worker.js';
 
@@ -14,17 +8,19 @@ const WORKER_URL = '/face/worker.js';
 export class LandmarkWorker {
   private readonly requests = new PendingRequests();
   private worker: Worker | null = null;
-  private nextStreamId = 1;
 
-  /** Returns a function that follows one face through consecutive frames. */
-  openStream(): FindLandmarks {
-    const streamId = this.nextStreamId++;
-    return (frame, timestamp) =>
-      this.requests.addRequest((requestId) => {
-        const request: LandmarkRequest = { requestId, streamId, timestamp, frame };
-        this.worker ??= this.startWorker();
-        this.worker.postMessage(request, [frame]);
-      }) as Promise<FaceLandmarks | null>;
+  /** Follows one face through consecutive frames. Takes ownership of `frame`. */
+  findLandmarks(frame: ImageBitmap, timestamp: number): Promise<FaceLandmarks | null> {
+    return this.requests.addRequest((requestId) => {
+      const message: WorkerMessage = { type: 'findLandmarks', requestId, timestamp, frame };
+      this.worker ??= this.startWorker();
+      this.worker.postMessage(message, [frame]);
+    }) as Promise<FaceLandmarks | null>;
+  }
+
+  /** Makes the worker forget the face and release its last frames. */
+  endStream(): void {
+    this.worker?.postMessage({ type: 'endStream' } satisfies WorkerMessage);
   }
 
   private startWorker(): Worker {

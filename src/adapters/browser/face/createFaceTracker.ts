@@ -9,16 +9,17 @@ import type {
 import { measureLandmarks } from '../../common/face/landmarkMapping';
 import { getCameraFailure, openCamera, watchVideoFrames } from './camera';
 import { FrameScheduler } from './FrameScheduler';
-import { LandmarkWorker, type FindLandmarks } from './LandmarkWorker';
+import { LandmarkWorker } from './LandmarkWorker';
 
 function startCapture(
-  findLandmarks: FindLandmarks,
+  worker: LandmarkWorker,
   { onSample, onFailure }: CaptureOptions<FaceReading>,
 ): CaptureSession {
   const controller = new AbortController();
   const { signal } = controller;
   const scheduler = new FrameScheduler();
   let isBusy = false;
+  signal.addEventListener('abort', () => worker.endStream());
 
   function stopWithFailure(failure: CameraFailure): void {
     if (signal.aborted) return;
@@ -35,9 +36,15 @@ function startCapture(
   async function processFrame(video: HTMLVideoElement, timestamp: number): Promise<void> {
     if (!scheduler.acceptFrame(timestamp, { isBusy })) return;
     isBusy = true;
-    const landmarks = await findLandmarks(await createImageBitmap(video), timestamp);
+    const frame = await createImageBitmap(video);
+    if (signal.aborted) {
+      frame.close();
+      return;
+    }
+    const landmarks = await worker.findLandmarks(frame, timestamp);
     isBusy = false;
-    if (!signal.aborted) onSample({ timestamp, face: landmarks && measureLandmarks(landmarks) });
+    if (!controller.signal.aborted)
+      onSample({ timestamp, face: landmarks && measureLandmarks(landmarks) });
   }
 
   openCamera(signal, stopWithFailure)
@@ -58,6 +65,6 @@ export function createFaceTracker(): FaceTracker {
   const worker = new LandmarkWorker();
   return createNormalizingTracker({
     openSystemSettings: null,
-    startCapture: (options) => startCapture(worker.openStream(), options),
+    startCapture: (options) => startCapture(worker, options),
   });
 }

@@ -1,7 +1,6 @@
 import { clampNumber } from '../../../../protocol/numbers';
 import type { FaceFrame } from '../../../ports/FaceTracker';
-import { MIN_RESTING_OPENING } from './eyeLevels';
-import { getTurnDeg, type Observation } from './observation';
+import { getOpenEyeSize, getSpeechFactor, getTurnDeg, type Observation } from './observation';
 import { applyRamp, type Ramp } from './ramp';
 
 const FULL_TILT_DEG = 24;
@@ -11,9 +10,9 @@ const SWAY_WEIGHT = 2;
 /** Brows rise by themselves when the eyelids are lowered, and when the head nods or turns. */
 const BROW_EYE_TRUST: Ramp = [0.6, 1];
 const BROW_TURN_TRUST: Ramp = [25, 6];
-/** They also mark the stresses of speech, during which they must rise further by up to a third. */
-const SPEECH_ACTIVITY: Ramp = [0.02, 0.06];
-const BROW_SPEECH_PENALTY = 1 / 3;
+
+/** Moving the mouth squeezes that side. A hand or an instrument that hides the mouth does not. */
+const MOUTH_SQUEEZE_TRUST: Ramp = [-0.3, 0];
 
 /** A return to the middle from a one-sided rest, such as a violinist's, is not a gesture. */
 function getSidedLevel(value: number, rest: number, noise = 0): number {
@@ -21,28 +20,37 @@ function getSidedLevel(value: number, rest: number, noise = 0): number {
   return side * clampNumber(Math.min(side * (value - rest), 2 * side * value) - noise, 0, 1);
 }
 
+function getMouthOffsetLevel({ face, rest }: Observation): number {
+  const level = getSidedLevel(face.mouthOffset, rest.mouthOffset);
+  const rightSqueeze =
+    face.rightSqueeze - rest.rightSqueeze - (face.leftSqueeze - rest.leftSqueeze);
+  return level * applyRamp(Math.sign(level) * rightSqueeze, MOUTH_SQUEEZE_TRUST);
+}
+
 function getBrowLevel(observation: Observation): number {
-  const { face, rest, activity } = observation;
-  const restingEyes = Math.max(rest.leftEyeOpening + rest.rightEyeOpening, 2 * MIN_RESTING_OPENING);
+  const { face, rest } = observation;
+  const eyeOpening = (face.leftEyeOpening + face.rightEyeOpening) / 2;
   const trust =
-    applyRamp((face.leftEyeOpening + face.rightEyeOpening) / restingEyes, BROW_EYE_TRUST) *
+    applyRamp(eyeOpening / getOpenEyeSize(observation), BROW_EYE_TRUST) *
     applyRamp(getTurnDeg(observation), BROW_TURN_TRUST);
-  const fullRaise = 1 + BROW_SPEECH_PENALTY * applyRamp(activity.mouthOpening, SPEECH_ACTIVITY);
-  return applyRamp((face.browRaise - rest.browRaise) * trust, [0, fullRaise]);
+  return applyRamp((face.browRaise - rest.browRaise) * trust, [0, getSpeechFactor(observation)]);
+}
+
+function getTiltLevel(observation: Observation): number {
+  const { face, rest, activity } = observation;
+  const fullTiltDeg = FULL_TILT_DEG * getSpeechFactor(observation);
+  const sway = (SWAY_WEIGHT * activity.rollDeg) / fullTiltDeg;
+  return getSidedLevel(face.rollDeg / fullTiltDeg, rest.rollDeg / fullTiltDeg, sway);
 }
 
 export function getExpressionLevels(
   observation: Observation,
 ): Pick<FaceFrame, 'mouthOpen' | 'mouthOffsetX' | 'browRaise' | 'headTilt'> {
-  const { face, rest, activity } = observation;
+  const { face, rest } = observation;
   return {
     mouthOpen: clampNumber(face.mouthOpening - rest.mouthOpening, 0, 1),
-    mouthOffsetX: getSidedLevel(face.mouthOffset, rest.mouthOffset),
+    mouthOffsetX: getMouthOffsetLevel(observation),
     browRaise: getBrowLevel(observation),
-    headTilt: getSidedLevel(
-      face.rollDeg / FULL_TILT_DEG,
-      rest.rollDeg / FULL_TILT_DEG,
-      (SWAY_WEIGHT * activity.rollDeg) / FULL_TILT_DEG,
-    ),
+    headTilt: getTiltLevel(observation),
   };
 }

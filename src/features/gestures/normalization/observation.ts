@@ -1,5 +1,6 @@
 import type { FaceMeasurements } from '../../../ports/FaceTracker';
 import type { Activity } from './FaceActivity';
+import { applyRamp, type Ramp } from './ramp';
 
 /** A face now, with what has been learned about it. */
 export interface Observation {
@@ -11,4 +12,19 @@ export interface Observation {
 /** Returns the angle between where the head points now and at rest. */
 export function getTurnDeg({ face, rest }: Observation): number {
   return Math.hypot(face.yawDeg - rest.yawDeg, face.pitchDeg - rest.pitchDeg);
+}
+
+const SPEECH_ACTIVITY: Ramp = [0.025, 0.07];
+const SPEECH_PENALTY = 0.45;
+
+/** People squint, frown and nod as they talk, so then a gesture must be this much larger. */
+export function getSpeechFactor({ activity }: Observation): number {
+  return 1 + SPEECH_PENALTY * applyRamp(activity.mouthOpening, SPEECH_ACTIVITY);
+}
+
+/** A face that is first seen with lowered eyelids must not have them taken for open eyes. */
+const MIN_OPEN_EYE_SIZE = 0.75;
+
+export function getOpenEyeSize({ rest }: Observation): number {
+  return Math.max((rest.leftEyeOpening + rest.rightEyeOpening) / 2, MIN_OPEN_EYE_SIZE);
 }

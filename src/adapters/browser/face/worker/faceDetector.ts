@@ -1,8 +1,9 @@
 import type { FaceMesh, InputImage, NormalizedLandmarkList, Options } from '@mediapipe/face_mesh';
 import type { FaceLandmarks } from '../../../common/face/landmarkMapping';
-import { brightenFace } from './brightenFace';
 import { measureEyeBrightnessBalance } from './eyeBrightness';
 import type { DetectFaces } from './FaceFollower';
+import { ModelInput } from './ModelInput';
+import type { Exposure } from './RecentFrames';
 import type { FrameSize, Region } from './regions';
 
 export interface DetectedFace {
@@ -57,13 +58,8 @@ interface DetectorOptions {
 export async function createFaceDetector(
   model: FaceMesh,
   { modelOptions, inputSize, isMirrored = false, isFaceCrop = false }: DetectorOptions,
-): Promise<DetectFaces<ImageBitmap, DetectedFace>> {
-  const canvas = new OffscreenCanvas(inputSize, inputSize);
-  const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true });
-  if (!context) throw new Error('OffscreenCanvas has no 2d context');
-  context.imageSmoothingQuality = 'medium';
-  context.setTransform(isMirrored ? -1 : 1, 0, 0, 1, inputSize / 2, inputSize / 2);
-
+): Promise<DetectFaces<Exposure, DetectedFace>> {
+  const input = new ModelInput(inputSize, isMirrored);
   let faces: NormalizedLandmarkList[] = [];
   // The package's types omit useCpuInference. It gives the same landmarks on every GPU.
   model.setOptions({ ...modelOptions, useCpuInference: true } as Options);
@@ -76,13 +72,9 @@ export async function createFaceDetector(
   let inputCount = 0;
   return async (frame, region) => {
     if (++inputCount % INPUTS_PER_RESET === 0) model.reset();
-    const scale = inputSize / region.size;
-    context.fillRect(-inputSize / 2, -inputSize / 2, inputSize, inputSize);
-    const [left, top] = [-region.centerX * scale, -region.centerY * scale];
-    context.drawImage(frame, left, top, frame.width * scale, frame.height * scale);
-    const pixels = isFaceCrop ? context.getImageData(0, 0, inputSize, inputSize) : null;
-    if (pixels) context.putImageData(new ImageData(brightenFace(pixels), inputSize), 0, 0);
-    await model.send({ image: canvas as unknown as InputImage });
+    const pixels = isFaceCrop ? input.drawFace(frame, region) : null;
+    if (!pixels) input.drawRegion(frame.bitmaps.slice(0, 1), region);
+    await model.send({ image: input.canvas as unknown as InputImage });
 
     return faces.map((points) => {
       const face = locateFace(points, region, frame, isMirrored);

@@ -2,7 +2,8 @@ import { createTaskQueue } from '../../../../../protocol/taskQueue';
 import { createFaceDetector, type DetectedFace } from './faceDetector';
 import { FaceFollower } from './FaceFollower';
 import { loadFaceMesh } from './loadFaceMesh';
-import type { LandmarkReply, LandmarkRequest } from './messages';
+import type { LandmarkReply, LandmarkRequest, WorkerMessage } from './messages';
+import { RecentFrames, type Exposure } from './RecentFrames';
 
 /** A model instance remembers where its faces were, so each kind of input needs its own. */
 async function loadDetectors() {
@@ -31,24 +32,32 @@ async function loadDetectors() {
 
 const detectors = loadDetectors();
 const enqueueTask = createTaskQueue();
-let stream: { id: number; follower: FaceFollower<ImageBitmap, DetectedFace> } | undefined;
+const recentFrames = new RecentFrames();
+let follower: FaceFollower<Exposure, DetectedFace> | null = null;
 
-async function answerRequest(request: LandmarkRequest): Promise<LandmarkReply> {
-  const { requestId, streamId, timestamp, frame } = request;
+async function answerRequest({
+  requestId,
+  timestamp,
+  frame,
+}: LandmarkRequest): Promise<LandmarkReply> {
   try {
     const { trackFace, scanRegion } = await detectors;
-    if (stream?.id !== streamId) {
-      stream = { id: streamId, follower: new FaceFollower(trackFace, scanRegion) };
-    }
-    const face = await stream.follower.findFace(frame, timestamp);
+    follower ??= new FaceFollower(trackFace, scanRegion);
+    const face = await follower.findFace(recentFrames.addFrame(frame, timestamp), timestamp);
     return { requestId, landmarks: face?.landmarks ?? null };
   } catch (error) {
     return { requestId, error: String(error) };
-  } finally {
-    frame.close();
   }
 }
 
-addEventListener('message', ({ data }: MessageEvent<LandmarkRequest>) => {
-  void enqueueTask(async () => postMessage(await answerRequest(data)));
+function endStream(): void {
+  follower = null;
+  recentFrames.closeFrames();
+}
+
+addEventListener('message', ({ data }: MessageEvent<WorkerMessage>) => {
+  void enqueueTask(async () => {
+    if (data.type === 'endStream') endStream();
+    else postMessage(await answerRequest(data));
+  });
 });

@@ -1,13 +1,14 @@
 import type { FaceLandmarks } from '../../../common/face/landmarkMapping';
 
 export interface LandmarkRequest {
+  type: 'findLandmarks';
   requestId: number;
-  /** Frames with a new ID come from another session, in which the face is searched afresh. */
-  streamId: number;
   timestamp: number;
   /** Transferred to the worker, which closes it. */
   frame: ImageBitmap;
 }
+
+export type WorkerMessage = LandmarkRequest | { type: 'endStream' };
 
 export type LandmarkReply = { requestId: number } & (
   { landmarks: FaceLandmarks | null } | { error: string }
