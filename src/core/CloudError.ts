@@ -10,7 +10,7 @@ const MESSAGES = {
   unauthorized: 'The server does not accept this library key. It may have been replaced.',
   tooLarge: 'It is larger than the server accepts.',
   quotaExceeded:
-    'Your cloud storage is full. Remove files and old backups, or ask whoever runs the server for more space.',
+    'Your cloud storage has no room left for this. Remove files and old backups, or ask whoever runs the server for more space.',
   checksumMismatch: 'The file arrived damaged. Please try again.',
   fileNotFound: 'Its cloud copy is missing.',
   backupNotFound: 'This backup no longer exists.',

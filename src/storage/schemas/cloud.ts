@@ -43,7 +43,13 @@ const backupSettingsSchema = recordSchema.extend({
     .nullable(),
   /** Set from the first failed attempt until the next success. */
   failure: z
-    .object({ message: z.string(), isRetryable: z.boolean(), since: timestampSchema })
+    .object({
+      message: z.string(),
+      isRetryable: z.boolean(),
+      since: timestampSchema,
+      /** Whether any of the attempts failed for a reason that needs the user. */
+      wasRefused: z.boolean(),
+    })
     .nullable(),
 });
 type BackupSettingsRecord = z.infer<typeof backupSettingsSchema>;

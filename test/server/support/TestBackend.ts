@@ -9,6 +9,9 @@ import { createTestDatabase } from './testDatabase';
 /** Inside the project, so that the bundle finds its packages. */
 const BUILD_DIRECTORY = path.resolve('build');
 
+/** The variables from which `pg` fills in what a URL omits. */
+const DRIVER_VARIABLE_PATTERN = /^(PG.*|USER|HOME)$/;
+
 /** The server, built as for production, on a throw-away database. */
 export class TestBackend {
   readonly postgres: Postgres;
@@ -29,10 +32,17 @@ export class TestBackend {
     return new TestBackend(await createTestDatabase(), directory);
   }
 
-  /** The process inherits no setting from the environment of the tests. */
+  /** The process inherits none of the server's settings from the environment of the tests. */
   spawnCommand(name: 'main' | 'keyCommand', args: string[] = [], env: NodeJS.ProcessEnv = {}) {
     const scriptPath = path.join(this.directory, 'server', `${name}.mjs`);
-    const defaults = { DATABASE_URL: this.database.url, PORT: '0', USER: process.env.USER };
+    const inherited = Object.entries(process.env).filter(([key]) =>
+      DRIVER_VARIABLE_PATTERN.test(key),
+    );
+    const defaults = {
+      ...Object.fromEntries(inherited),
+      DATABASE_URL: this.database.url,
+      PORT: '0',
+    };
     const serverProcess = new ServerProcess([scriptPath, ...args], { ...defaults, ...env });
     this.processes.push(serverProcess);
     return serverProcess;

@@ -190,6 +190,12 @@ describe('automatic backups', () => {
     expect(haveBackupsStopped(getSettings())).toBe(true);
   });
 
+  it('still report a refusal after an attempt that could not reach the server', async () => {
+    await failBackup(new CloudError('quotaExceeded'));
+    await failBackup(new CloudError('unreachable'));
+    expect(haveBackupsStopped(getSettings())).toBe(true);
+  });
+
   it('report an unreachable server only after a day', async () => {
     await failBackup(new CloudError('unreachable'));
     expect(haveBackupsStopped(getSettings())).toBe(false);

@@ -17,7 +17,7 @@ const MAX_UNREPORTED_FAILURE_MS = 24 * 3_600_000;
 
 export function haveBackupsStopped({ isAutomatic, failure }: BackupSettings): boolean {
   if (!isAutomatic || !failure) return false;
-  return !failure.isRetryable || Date.now() - Date.parse(failure.since) > MAX_UNREPORTED_FAILURE_MS;
+  return failure.wasRefused || Date.now() - Date.parse(failure.since) > MAX_UNREPORTED_FAILURE_MS;
 }
 
 export function isLibraryEmpty(database: Database): boolean {
@@ -86,8 +86,10 @@ export class BackupRunner {
     } catch (error) {
       if (signal.aborted) return;
       const since = settings.failure?.since ?? new Date().toISOString();
+      const isRetryable = isRetryableError(error);
+      const wasRefused = !isRetryable || settings.failure?.wasRefused === true;
       await this.updateSettings({
-        failure: { message: describeError(error), isRetryable: isRetryableError(error), since },
+        failure: { message: describeError(error), isRetryable, since, wasRefused },
       });
     }
   }

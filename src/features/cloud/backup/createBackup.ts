@@ -73,7 +73,8 @@ export async function createBackup(
   const { deviceId, recordUploader, signal, onProgress } = options;
   const storedHashes = new Set(await listPreviousHashes(dependencies, options));
 
-  await uploadFiles(dependencies, listFileDocuments(database), storedHashes, {
+  const initialDocuments = listFileDocuments(database);
+  await uploadFiles(dependencies, initialDocuments, storedHashes, {
     signal,
     onProgress: (fraction) => onProgress(fraction * FILE_PROGRESS_SHARE),
   });
@@ -84,7 +85,9 @@ export async function createBackup(
   });
   // The records may include documents that were imported during the uploads.
   const documents = listFileDocuments(database);
-  await uploadFiles(dependencies, documents, storedHashes, { signal });
+  const initialHashes = new Set(initialDocuments.map(({ sha256 }) => sha256));
+  const addedDocuments = documents.filter(({ sha256 }) => !initialHashes.has(sha256));
+  await uploadFiles(dependencies, addedDocuments, storedHashes, { signal });
 
   const fileHashes = documents.map(({ sha256 }) => sha256).filter((hash) => storedHashes.has(hash));
   const manifest = {
