@@ -4,10 +4,6 @@ import { getButton, importFiles, openApp, selectTab, type UploadFile } from './a
 import { performGesture } from './faceActions';
 import { getClientRect, getPageCanvas } from './readerActions';
 
-export function getMenuButtons(page: Page, subject: string): Locator {
-  return getButton(page, `More actions for ${subject}`);
-}
-
 /** Starts the app and waits until all `files` have been imported. */
 export async function openLibraryWith(page: Page, files: string[] | UploadFile[]): Promise<void> {
   await openApp(page);
@@ -21,7 +17,7 @@ export async function pressDialogButton(page: Page, name: string): Promise<void>
 }
 
 export async function chooseMenuItem(page: Page, subject: string, label: string): Promise<void> {
-  await getMenuButtons(page, subject).first().click();
+  await getButton(page, `More actions for ${subject}`).first().click();
   await pressDialogButton(page, label);
 }
 

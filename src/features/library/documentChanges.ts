@@ -11,7 +11,7 @@ import type { LibraryDependencies } from './LibraryDependencies';
 import { discardFile } from './sweepStorage';
 import { getThumbnailKey } from './ThumbnailCache';
 
-/** Collections that are loaded on demand, and whose IDs start with the document's ID. */
+/** Collections whose IDs start with the document's ID. They may not be loaded yet. */
 const PER_DOCUMENT_COLLECTIONS: CollectionDefinition<StoredRecord>[] = [
   ANNOTATIONS,
   ANNOTATION_DRAFTS,

@@ -29,7 +29,7 @@ export function describeExtent({ pageCount, url }: DocumentRecord): string {
   return /^\w+:\/\/(?:[^/?#]*@)?(?:www\.)?([^/?#]+)/.exec(url ?? '')?.[1] ?? '';
 }
 
-export function describeLastOpened({ lastOpenedAt }: DocumentRecord): string {
+function describeLastOpened({ lastOpenedAt }: DocumentRecord): string {
   return lastOpenedAt === null ? 'Not opened yet' : `Opened ${formatTimeAgo(lastOpenedAt)}`;
 }
 

@@ -8,7 +8,7 @@ import {
   type RecordFields,
 } from '../collectionDefinition';
 
-export const MAX_TITLE_LENGTH = 120;
+const MAX_TITLE_LENGTH = 120;
 
 export const documentTitleSchema = z
   .string()
@@ -18,12 +18,15 @@ export const documentTitleSchema = z
 
 /** Makes a valid title of text from a file. Returns an empty string if nothing is left of it. */
 export function normalizeTitle(text: string): string {
-  return text
-    .normalize('NFC')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim()
-    .slice(0, MAX_TITLE_LENGTH)
-    .replace(/[\s\uD800-\uDBFF]+$/, '');
+  return (
+    text
+      .normalize('NFC')
+      .replace(/[\s\p{Cc}]+/gu, ' ')
+      .trim()
+      .slice(0, MAX_TITLE_LENGTH)
+      // The cut may leave a space, or half of a surrogate pair.
+      .replace(/[\s\uD800-\uDBFF]+$/, '')
+  );
 }
 
 const documentSchema = recordSchema.extend({

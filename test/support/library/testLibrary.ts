@@ -1,4 +1,5 @@
 import { ImportQueue } from '../../../src/features/library/import/ImportQueue';
+import { addBookmark } from '../../../src/features/reader/bookmarks';
 import { getItems } from '../../../src/features/setlists/setListItems';
 import { createSetList } from '../../../src/features/setlists/setLists';
 import type { ExternalFile } from '../../../src/ports/fileExchange';
@@ -11,7 +12,6 @@ import { DOCUMENTS } from '../../../src/storage/schemas/document';
 import { createPagePosition } from '../../../src/storage/schemas/readingPosition';
 import { SET_LIST_ITEMS, SET_LIST_PROGRESS, SET_LISTS } from '../../../src/storage/schemas/setList';
 import { TUNE_LISTS } from '../../../src/storage/schemas/tuneList';
-import { addBookmark } from '../../../src/features/reader/bookmarks';
 import { MemoryKeyValueStore } from '../MemoryKeyValueStore';
 import { createFakePdf, FakeEngine } from './FakeEngine';
 import { FaultyFileStore } from './FaultyFileStore';

@@ -3,14 +3,18 @@ import { useRuntime } from '../../../runtime/RuntimeContext';
 import { TUNE_LISTS } from '../../../storage/schemas/tuneList';
 import { useDialogs } from '../../../ui/dialogs/DialogController';
 
-/** Loads the tunes of one document, or of all, after mounting. Returns `true` until that ends. */
+function waitForPaint(): Promise<void> {
+  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 0)));
+}
+
+/** Loads one document's tunes, or all, after the first paint. Returns `true` until that ends. */
 export function useLoadTunes(documentId?: string): boolean {
   const { database } = useRuntime();
   const dialogs = useDialogs();
   const [isLoading, setIsLoading] = useState(true);
 
   useEffect(() => {
-    const loading = database.loadCollection(TUNE_LISTS, documentId);
+    const loading = waitForPaint().then(() => database.loadCollection(TUNE_LISTS, documentId));
     dialogs.reportFailure(
       'The tunes could not be loaded.',
       loading.finally(() => setIsLoading(false)),
