@@ -28,5 +28,6 @@ export async function restoreLatestBackup(page: Page): Promise<void> {
     .first()
     .click();
   await getButton(page, 'Restore backup').click();
-  await page.getByText('Backup restored.').waitFor();
+  await page.getByText('Backup restored.').first().waitFor();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
 }
