@@ -25,7 +25,7 @@ export interface NoteLine {
   baselineY: number;
 }
 
-export interface NoteLayout {
+interface NoteLayout {
   bounds: Rect;
   fontSize: number;
   lines: NoteLine[];

@@ -8,7 +8,7 @@ import type { Stroke } from './pageInk';
 import { getStampOutline } from './stamps/stampOutline';
 
 /** The pressure at which a pen has its nominal width. */
-export const NEUTRAL_PRESSURE = 0.5;
+const NEUTRAL_PRESSURE = 0.5;
 const PEN_THINNING = 0.6;
 const SAMPLE_SPACING_UNITS = 70;
 const OUTLINE_TOLERANCE_UNITS = 2;

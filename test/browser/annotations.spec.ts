@@ -29,6 +29,7 @@ import {
   measureSampleMarks,
 } from '../support/inkPixels';
 import {
+  chooseDisplayOptions,
   dragFingers,
   expectTurns,
   getClientRect,
@@ -181,23 +182,55 @@ test('the editor, the Reader and an export agree on a rotated and cropped page',
   expectSameEdges(await measureReader(), editorEdges);
 });
 
-test('EPUB ink gives way to a marker under another layout', async ({ page }) => {
-  const viewerBody = getViewerFrame(page).locator('body');
-  await openApp(page);
-  await importFiles(page, [await createNovelEpub('Novel')]);
-  await openDocument(page, 'Novel');
-  await openEditor(page);
-  await drawWithPen(page, LINE);
-  await saveMarkings(page);
-  expectSameEdges(await findRedEdges(viewerBody), LINE.flat());
+test.describe('EPUB ink', () => {
+  const findInkEdges = (page: Page) => findRedEdges(getViewerFrame(page).locator('body'));
 
-  await page.setViewportSize({ width: 560, height: 1100 });
-  const marker = getViewerFrame(page).getByRole('button', { name: 'Show markings' });
-  await expect(marker).toBeVisible();
-  expect(await findRedEdges(viewerBody)).toEqual([]);
+  async function markScreen(page: Page, points: PagePoint[]): Promise<void> {
+    await openEditor(page);
+    await drawWithPen(page, points);
+    await saveMarkings(page);
+    expectSameEdges(await findInkEdges(page), points.flat());
+  }
 
-  await marker.click();
-  expectSameEdges(await findRedEdges(getEditorPage(page)), LINE.flat());
-  const { width, height } = await getClientRect(getEditorPage(page));
-  expect(width / height).toBeCloseTo(820 / 1180);
+  test.beforeEach(async ({ page }) => {
+    await openApp(page);
+    await importFiles(page, [await createNovelEpub('Novel')]);
+    await openDocument(page, 'Novel');
+  });
+
+  test('is not shown on the next screen', async ({ page }) => {
+    await markScreen(page, LINE);
+    await page.keyboard.press('ArrowRight');
+
+    await expect.poll(() => findInkEdges(page)).toEqual([]);
+  });
+
+  test('scrolls with its words', async ({ page }) => {
+    await chooseDisplayOptions(page, 'Scrolls a step');
+    await markScreen(page, [
+      [0.3, 0.8],
+      [0.7, 0.8],
+    ]);
+    const paragraph = getViewerFrame(page).frameLocator('iframe:visible').locator('p').first();
+    const getTextY = async () => ((await paragraph.boundingBox())?.y ?? NaN) / 1180;
+    const inkOffset = 0.8 - (await getTextY());
+    await page.keyboard.press('ArrowRight');
+    await expect.poll(getTextY).toBeLessThan(-0.2);
+
+    const inkY = (await getTextY()) + inkOffset;
+    expectSameEdges(await findInkEdges(page), [0.3, inkY, 0.7, inkY]);
+  });
+
+  test('becomes a marker under another layout, which opens it as drawn', async ({ page }) => {
+    await markScreen(page, LINE);
+    await page.setViewportSize({ width: 560, height: 1100 });
+    const marker = getViewerFrame(page).getByRole('button', { name: 'Show markings' });
+    await expect(marker).toBeVisible();
+    expect(await findInkEdges(page)).toEqual([]);
+
+    await marker.click();
+    expectSameEdges(await findRedEdges(getEditorPage(page)), LINE.flat());
+    const { width, height } = await getClientRect(getEditorPage(page));
+    expect(width / height).toBeCloseTo(820 / 1180);
+  });
 });

@@ -12,20 +12,25 @@ import { openEditingSession } from './openEditingSession';
 
 const DOCUMENT_ID = 'score';
 const STROKE = createStroke('pen', '0.1 0.1 0.2 0.2');
+const RESTORED_STROKE = createStroke('pen', '0.5 0.5');
 const MARKED_PAGE = { documentId: DOCUMENT_ID, page: 1, strokes: [STROKE] };
 
 let store: MemoryKeyValueStore;
+let database: Database;
 let appVisibility: Store<boolean>;
 let session: EditingSession;
 
 /** Opens the editor on the second page, as a new run of the app would. */
 async function openSession(): Promise<EditingSession> {
-  const dependencies = {
-    database: await Database.open(store),
-    viewer: new FakeViewerPage().client,
-  };
-  await dependencies.database.loadCollection(DOCUMENTS);
-  return openEditingSession(dependencies, { documentId: DOCUMENT_ID, pageIndex: 1 });
+  database = await Database.open(store);
+  await database.loadCollection(DOCUMENTS);
+  const viewer = new FakeViewerPage().client;
+  return openEditingSession({ database, viewer }, { documentId: DOCUMENT_ID, pageIndex: 1 });
+}
+
+async function restoreOtherVersion(): Promise<void> {
+  const restored = { ...session.history.getCurrentPage(), strokes: [RESTORED_STROKE] };
+  await database.commitBatch((batch) => batch.putRecord(ANNOTATIONS, restored));
 }
 
 async function readStored(definition: typeof ANNOTATIONS) {
@@ -76,13 +81,18 @@ test.each(['saveChanges', 'discardChanges'] as const)('%s leaves no draft', asyn
 
 test('a recovered draft keeps ink that was restored after it', async () => {
   await jest.advanceTimersByTimeAsync(11_000);
-  const restoredStroke = createStroke('pen', '0.5 0.5');
-  const restored = { ...session.history.getCurrentPage(), strokes: [restoredStroke] };
-  await (await Database.open(store)).commitBatch((batch) => batch.putRecord(ANNOTATIONS, restored));
+  await restoreOtherVersion();
 
   expect((await openSession()).listChangedPages()).toMatchObject([
-    { strokes: [STROKE, restoredStroke] },
+    { strokes: [STROKE, RESTORED_STROKE] },
   ]);
+});
+
+test('Save keeps ink that was restored during editing', async () => {
+  await restoreOtherVersion();
+  await session.saveChanges();
+
+  expect(await readStored(ANNOTATIONS)).toMatchObject([{ strokes: [STROKE, RESTORED_STROKE] }]);
 });
 
 test('Save stores every changed page', async () => {

@@ -1,7 +1,8 @@
+import { mergeInk } from '../../../ink/mergeInk';
 import type { ViewerCommands } from '../../core/ViewerClient';
 import type { AppVisibility } from '../../ports/device';
 import type { Database } from '../../storage/Database';
-import type { AnnotationFields } from '../../storage/schemas/annotation';
+import { ANNOTATIONS, type AnnotationFields } from '../../storage/schemas/annotation';
 import { replaceDrafts, saveAnnotations } from './annotationRecords';
 import { EditHistory, type Revision } from './EditHistory';
 import { sendInk } from './sendSavedInk';
@@ -52,7 +53,7 @@ export class EditingSession {
   /** If it rejects, nothing was stored and editing can continue. */
   async saveChanges(): Promise<void> {
     const { database, viewer } = this.dependencies;
-    const pages = this.listChangedPages();
+    const pages = this.listChangedPages().map((page) => this.addRestoredInk(page));
     this.isFinishing = true;
     try {
       await saveAnnotations(database, this.documentId, pages);
@@ -67,6 +68,14 @@ export class EditingSession {
   discardChanges(): Promise<void> {
     this.isFinishing = true;
     return replaceDrafts(this.dependencies.database, this.documentId, []);
+  }
+
+  /** A restore from the cloud can store another version of a page while it is being edited. */
+  private addRestoredInk(page: AnnotationFields): AnnotationFields {
+    const stored = this.dependencies.database.getCollection(ANNOTATIONS).getRecord(page.id);
+    return !stored || this.savedPages.includes(stored)
+      ? page
+      : { ...page, ...mergeInk(page, stored) };
   }
 
   private async writeDraft(): Promise<void> {

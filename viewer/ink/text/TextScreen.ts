@@ -15,7 +15,7 @@ export interface TextScreen {
 }
 
 /** The rectangles are in the client coordinates of the chapter's document. */
-export interface ScreenGeometry {
+interface ScreenGeometry {
   containerRect: Rect;
   /** The area that can be annotated. */
   pageRect: Rect;
