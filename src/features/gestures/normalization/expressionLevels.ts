@@ -13,6 +13,8 @@ const BROW_TURN_TRUST: Ramp = [25, 6];
 
 /** Moving the mouth squeezes that side. A hand or an instrument that hides the mouth does not. */
 const MOUTH_SQUEEZE_TRUST: Ramp = [-0.3, 0];
+/** A wink pulls the mouth sideways as well. */
+const MOUTH_EYE_TRUST: Ramp = [0.35, 0.55];
 
 /** A return to the middle from a one-sided rest, such as a violinist's, is not a gesture. */
 function getSidedLevel(value: number, rest: number, noise = 0): number {
@@ -20,11 +22,17 @@ function getSidedLevel(value: number, rest: number, noise = 0): number {
   return side * clampNumber(Math.min(side * (value - rest), 2 * side * value) - noise, 0, 1);
 }
 
-function getMouthOffsetLevel({ face, rest }: Observation): number {
+function getMouthOffsetLevel(observation: Observation): number {
+  const { face, rest } = observation;
   const level = getSidedLevel(face.mouthOffset, rest.mouthOffset);
   const rightSqueeze =
     face.rightSqueeze - rest.rightSqueeze - (face.leftSqueeze - rest.leftSqueeze);
-  return level * applyRamp(Math.sign(level) * rightSqueeze, MOUTH_SQUEEZE_TRUST);
+  const narrowerEye = Math.min(face.leftEyeOpening, face.rightEyeOpening);
+  return (
+    level *
+    applyRamp(Math.sign(level) * rightSqueeze, MOUTH_SQUEEZE_TRUST) *
+    applyRamp(narrowerEye / getOpenEyeSize(observation), MOUTH_EYE_TRUST)
+  );
 }
 
 function getBrowLevel(observation: Observation): number {

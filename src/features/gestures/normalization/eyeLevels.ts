@@ -5,13 +5,15 @@ import { applyRamp, type Ramp } from './ramp';
 
 /** An eye that opens wider than at rest is little evidence that the other one is closed. */
 const MAX_RELATIVE_OPENING = 1.1;
-/** The open eye narrows in a wink, so it counts as open (0.6) down to half of its rest. */
-const OPENNESS: Ramp = [0.2, 0.7];
+/** The open eye narrows in a wink, so it counts as open (0.6) down to 55 % of its rest. */
+const OPENNESS: Ramp = [0.25, 0.75];
 
 /** The contrast between the eyes in a full wink. A closed eye still measures a quarter open. */
 const FULL_WINK_CONTRAST = 0.72;
 /** A squeeze of the winking side strengthens the contrast by up to this share. */
 const MAX_SQUEEZE_SUPPORT = 0.6;
+/** A smirk squeezes one side too, so the squeeze counts only as far as the eye is closed. */
+const CLOSURE: Ramp = [0.75, 0.55];
 /** A wink must exceed this multiple of the flicker between the eyes, up to a limit. */
 const NOISE_WEIGHT = 2;
 const MAX_NOISE = 0.2;
@@ -53,7 +55,10 @@ function getWinkLevel(eye: Eye, otherEye: Eye, observation: Observation): number
     1 - Math.max(eye.opening / otherEye.opening, eye.relativeOpening / otherEye.relativeOpening);
   const noise = Math.min(NOISE_WEIGHT * observation.activity.eyeDifference, MAX_NOISE);
   const squeeze = eye.squeeze - otherEye.squeeze;
-  const support = 1 + clampNumber(squeeze, -MAX_SQUEEZE_SUPPORT, MAX_SQUEEZE_SUPPORT);
+  const support =
+    1 +
+    clampNumber(squeeze, -MAX_SQUEEZE_SUPPORT, MAX_SQUEEZE_SUPPORT) *
+      applyRamp(eye.relativeOpening, CLOSURE);
   const level = applyRamp((contrast - noise) * support, [
     0,
     FULL_WINK_CONTRAST * getSpeechFactor(observation),
