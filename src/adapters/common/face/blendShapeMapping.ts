@@ -14,7 +14,7 @@ export interface FaceAnchor {
 }
 
 /** The coefficients of each full expression. */
-const FULL_COEFFICIENT = { squeeze: 0.4, mouthOpening: 0.7, mouthOffset: 0.7, browRaise: 1 };
+const FULL_COEFFICIENT = { squeeze: 0.4, mouthOpening: 0.7, mouthOffset: 0.7, browRaise: 0.75 };
 const FACE_WIDTH_M = 0.15;
 const MAX_DISTANCE_M = 2;
 

@@ -67,7 +67,7 @@ export function PreviewSection({ draft, onChange }: DraftFieldsProps) {
             higher sensitivity needs a smaller movement.
           </AppText>
         </Column>
-        <Column>
+        <Column gap="xs">
           {GESTURES.map((gesture) => (
             <SensitivityRow
               key={gesture}
