@@ -7,7 +7,7 @@ const IMPORT_PATTERN = /@import\s*(?:url\(\s*)?["']?([^"');]+)["']?\s*\)?([^;]*)
 /** Also matches `@namespace` rules, without a capture, because their URL is only a name. */
 const URL_PATTERN = /@namespace[^;]*|url\(\s*(?:"([^"]*)"|'([^']*)'|([^()\s"']+))\s*\)/gi;
 
-export interface Stylesheet {
+interface Stylesheet {
   css: string;
   media: string;
 }

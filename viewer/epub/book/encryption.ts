@@ -4,7 +4,7 @@ import type { BookFile } from './bookPackage';
 import { resolvePath } from './bookPaths';
 
 /** Font obfuscation XORs the start of a file with a key that derives from the book's identifier. */
-export interface Obfuscation {
+interface Obfuscation {
   byteCount: number;
   /** `identifiers` starts with the package's unique identifier. */
   deriveKey: (identifiers: string[]) => Uint8Array | Promise<Uint8Array>;
