@@ -1,12 +1,11 @@
-import { mergeConfig, type InlineConfig } from 'vite';
+import { mergeConfig, type InlineConfig, type Plugin } from 'vite';
 import { VitePWA, type VitePWAOptions } from 'vite-plugin-pwa';
 import app from '../app.json' with { type: 'json' };
 import { WEB_OUTPUT_DIRECTORY } from './paths';
 import { createReactNativeWebConfig } from './reactNativeWebConfig.mjs';
 
 const PWA_OPTIONS: Partial<VitePWAOptions> = {
-  // Registers the service worker on the window's `load` event, so precaching follows the first load.
-  injectRegister: 'script-defer',
+  injectRegister: false,
   includeManifestIcons: false,
   manifest: {
     id: '/',
@@ -43,9 +42,23 @@ const PWA_OPTIONS: Partial<VitePWAOptions> = {
   },
 };
 
+const REGISTRATION_PLUGIN: Plugin = {
+  name: 'register-service-worker',
+  transformIndexHtml: {
+    order: 'pre',
+    handler: () => [
+      {
+        tag: 'script',
+        attrs: { type: 'module', src: './registerServiceWorker.ts' },
+        injectTo: 'body',
+      },
+    ],
+  },
+};
+
 export function createProductionWebConfig(): InlineConfig {
   return mergeConfig(createReactNativeWebConfig('web', 'production'), {
-    plugins: [VitePWA(PWA_OPTIONS)],
+    plugins: [VitePWA(PWA_OPTIONS), REGISTRATION_PLUGIN],
     // scripts/checkBundles.mts reads the source maps.
     build: { outDir: WEB_OUTPUT_DIRECTORY, sourcemap: true },
   });
