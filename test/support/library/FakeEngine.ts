@@ -70,6 +70,6 @@ export class FakeEngine implements ViewerCommands {
   ): Promise<CommandResult<Name>> {
     const handler = this.handlers[name];
     if (!handler) throw new Error(`Unexpected command "${name}"`);
-    return (await handler(params)) as CommandResult<Name>;
+    return handler(params);
   }
 }
