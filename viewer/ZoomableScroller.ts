@@ -2,7 +2,7 @@ import { clampNumber } from '../protocol/numbers';
 import type { TurnStep } from '../protocol/viewer/views';
 import { debounce } from './debounce';
 import type { EngineContext } from './DocumentEngine';
-import type { Point, Rect, Size } from './geometry';
+import type { Point, Rect, Size } from '../protocol/geometry';
 import { observePointer } from './input/pageInput';
 import { observeZoom } from './input/zoomInput';
 import { EDGE_TOLERANCE_PX, scrollByStep, SETTLE_DELAY_MS } from './scrollByStep';

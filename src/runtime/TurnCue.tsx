@@ -10,8 +10,6 @@ import { Icon } from '../ui/Icon';
 import { RADIUS, useColors } from '../ui/theme';
 import { useRuntime } from './RuntimeContext';
 
-export type { TurnOutcome };
-
 const CUE_DURATION_MS = 600;
 
 const MOVE_CUES = {

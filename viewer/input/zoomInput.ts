@@ -1,5 +1,5 @@
 import { clampNumber } from '../../protocol/numbers';
-import type { Point } from '../geometry';
+import type { Point } from '../../protocol/geometry';
 
 /** A mouse wheel reports about 100 per notch, and a trackpad pinch a few units per event. */
 const MAX_WHEEL_DELTA = 25;

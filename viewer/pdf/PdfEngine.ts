@@ -3,7 +3,7 @@ import type { DocumentSummary, PageImageRequest } from '../../protocol/viewer/do
 import type { PdfView, TurnStep, ViewEntry, ViewOffset } from '../../protocol/viewer/views';
 import type { DocumentEngine, EngineContext } from '../DocumentEngine';
 import type { DocumentSource } from '../DocumentSource';
-import type { Point, Size } from '../geometry';
+import type { Point, Size } from '../../protocol/geometry';
 import { ZoomableScroller } from '../ZoomableScroller';
 import { measureView } from './measureView';
 import { PdfFile } from './PdfFile';

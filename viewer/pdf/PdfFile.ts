@@ -1,7 +1,7 @@
 import type { OutlineEntry, PageImage } from '../../protocol/viewer/documents';
 import type { PageTheme } from '../../protocol/viewer/views';
 import type { DocumentSource } from '../DocumentSource';
-import type { Size } from '../geometry';
+import type { Size } from '../../protocol/geometry';
 import type { PageAnalysis } from './analysis/analyzePage';
 import { createBitmapCanvas, encodeCanvas, releaseCanvas } from './canvas';
 import { createWholePageRegion, type PageRegion } from './pageRegion';

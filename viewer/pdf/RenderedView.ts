@@ -1,5 +1,11 @@
 import { flashElement } from '../continuationMarker';
-import { createRect, intersectRects, normalizeRect, type Point, type Rect } from '../geometry';
+import {
+  createRect,
+  intersectRects,
+  normalizeRect,
+  type Point,
+  type Rect,
+} from '../../protocol/geometry';
 import { releaseCanvas } from './canvas';
 import type { ViewContent } from './measureView';
 import { limitRegionPixels } from './pageRegion';

@@ -1,5 +1,11 @@
 import type { PdfView } from '../../protocol/viewer/views';
-import { expandRect, intersectRects, UNIT_RECT, uniteRects, type Size } from '../geometry';
+import {
+  expandRect,
+  intersectRects,
+  UNIT_RECT,
+  uniteRects,
+  type Size,
+} from '../../protocol/geometry';
 import type { InkLayer } from '../ink/InkLayer';
 import type { PdfFile } from './PdfFile';
 import {

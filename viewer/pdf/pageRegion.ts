@@ -1,4 +1,4 @@
-import { normalizeRect, UNIT_RECT, type Rect, type Size } from '../geometry';
+import { normalizeRect, UNIT_RECT, type Rect, type Size } from '../../protocol/geometry';
 
 /** A part of a page at one scale. All values are whole device pixels. */
 export interface PageRegion {

@@ -1,4 +1,4 @@
-import { UNIT_RECT } from '../geometry';
+import { UNIT_RECT } from '../../protocol/geometry';
 import { layOutHalves, layOutPage, layOutSpread, type AnalyzedPage } from './viewLayout';
 
 const PORTRAIT_SCREEN = { size: { width: 1200, height: 1600 }, fit: 'page' } as const;

@@ -1,6 +1,6 @@
 import { clampNumber } from '../../protocol/numbers';
 import type { PageFit } from '../../protocol/viewer/views';
-import type { Point, Rect, Size } from '../geometry';
+import type { Point, Rect, Size } from '../../protocol/geometry';
 import type { PageAnalysis } from './analysis/analyzePage';
 import { findCheapestRow } from './analysis/rowCosts';
 import { createPageRegion, type PageRegion } from './pageRegion';

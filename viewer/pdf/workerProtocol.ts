@@ -2,7 +2,7 @@ import type { OutlineEntry } from '../../protocol/viewer/documents';
 import type { SerializedError } from '../../protocol/viewer/ViewerError';
 import type { PageTheme } from '../../protocol/viewer/views';
 import type { DocumentSource } from '../DocumentSource';
-import type { Size } from '../geometry';
+import type { Size } from '../../protocol/geometry';
 import type { PageAnalysis } from './analysis/analyzePage';
 import type { PageRegion } from './pageRegion';
 

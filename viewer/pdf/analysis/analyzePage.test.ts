@@ -1,4 +1,4 @@
-import { createRect, normalizeRect, UNIT_RECT, type Rect } from '../../geometry';
+import { createRect, normalizeRect, UNIT_RECT, type Rect } from '../../../protocol/geometry';
 import { findSplitY } from '../viewLayout';
 import { analyzePage } from './analyzePage';
 import { createPrintMask } from './printMask';

@@ -7,7 +7,7 @@ import {
   uniteRects,
   type Rect,
   type Size,
-} from '../../geometry';
+} from '../../../protocol/geometry';
 import { findComponents, type Component } from './components';
 import type { PrintMask } from './printMask';
 import { computeRowCosts } from './rowCosts';

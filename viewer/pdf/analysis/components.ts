@@ -1,4 +1,4 @@
-import { createRect, type Rect } from '../../geometry';
+import { createRect, type Rect } from '../../../protocol/geometry';
 import type { PrintMask } from './printMask';
 
 /** A set of 8-connected printed pixels. */

@@ -1,4 +1,4 @@
-import type { Size } from '../../geometry';
+import type { Size } from '../../../protocol/geometry';
 
 /** One byte per pixel, row by row: 1 where something is printed, and 0 on paper. */
 export interface PrintMask extends Size {

@@ -1,6 +1,6 @@
 import { ViewerError, type ViewerErrorCode } from '../../../protocol/viewer/ViewerError';
 import type { DocumentSource } from '../../DocumentSource';
-import type { Size } from '../../geometry';
+import type { Size } from '../../../protocol/geometry';
 import { BlobReader, readBlobSync } from './BlobReader';
 import { isTruncated } from './isTruncated';
 import type { Pdfium } from './pdfium';
