@@ -39,9 +39,7 @@ function HoldFill() {
   const colors = useColors();
   const progress = useRecognition(({ turnProgress }) => turnProgress) ?? 0;
   return (
-    <View
-      style={[styles.fill, { width: `${progress * 100}%`, backgroundColor: colors.success }]}
-    />
+    <View style={[styles.fill, { width: `${progress * 100}%`, backgroundColor: colors.success }]} />
   );
 }
 
