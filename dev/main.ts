@@ -4,13 +4,13 @@ import type { CloudConnection } from '../src/ports/CloudStore';
 import type { Services } from '../src/runtime/Services';
 import { mountApp } from '../web/mountApp';
 import type { DevelopmentBackend } from './cloudPlugin';
-import { FOLDER_LIBRARY_ID, FolderCloudStore } from './FolderCloudStore';
+import { DIRECTORY_LIBRARY_ID, DirectoryCloudStore } from './DirectoryCloudStore';
 
 declare const DEVELOPMENT_BACKEND: DevelopmentBackend | null;
 
 function createCloudConnection({ fileStore, createCloudStore }: Services): CloudConnection {
   if (!DEVELOPMENT_BACKEND) {
-    return { store: new FolderCloudStore(fileStore), libraryId: FOLDER_LIBRARY_ID };
+    return { store: new DirectoryCloudStore(fileStore), libraryId: DIRECTORY_LIBRARY_ID };
   }
   const { path, libraryId, libraryKey } = DEVELOPMENT_BACKEND;
   return { store: createCloudStore({ baseUrl: location.origin + path, libraryKey }), libraryId };

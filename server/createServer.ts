@@ -1,7 +1,7 @@
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
-import { MIB } from '../protocol/api/files';
+import { HOUR_MS, MIB } from '../protocol/units';
 import { ApiError } from './ApiError';
 import { handleError } from './errorHandler';
 import { libraryApi } from './routes/libraryApi';
@@ -10,7 +10,6 @@ import type { Settings } from './settings';
 import { deleteAbandonedBlobs } from './storage/blobs';
 import type { Postgres } from './storage/Postgres';
 
-const HOUR_MS = 3_600_000;
 const IDLE_SOCKET_TIMEOUT_MS = 120_000;
 const MAX_JSON_BODY_BYTES = 8 * MIB;
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;

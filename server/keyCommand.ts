@@ -1,4 +1,4 @@
-import { MIB } from '../protocol/api/files';
+import { MIB } from '../protocol/units';
 import { migrateDatabase } from './migrateDatabase';
 import { CommandError, runCommand } from './runCommand';
 import { parseSettings } from './settings';

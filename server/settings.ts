@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MIB } from '../protocol/api/files';
+import { MIB } from '../protocol/units';
 import { CommandError } from './runCommand';
 
 const DATABASE_URL_MESSAGE = 'must be a URL such as postgres://user:password@host:5432/database';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { MIB } from '../units';
 
-export const MIB = 1024 * 1024;
 export const MAX_FILE_SIZE_BYTES = 200 * MIB;
 
 export const MULTIPART_FILE_FIELD = 'file';

@@ -1,11 +1,12 @@
 import * as z from 'zod';
 import { pageInkSchema } from '../../ink/pageInk';
 import { rectSchema, textLayoutSchema, textPageSchema } from '../../ink/textPage';
+import { MIB } from '../units';
 import { fileHandleSchema, pageImageSchema, pageIndexSchema } from './documents';
 import { pageThemeSchema } from './views';
 
 /** The most that one message carries of an exported file. */
-export const EXPORT_CHUNK_BYTES = 1024 * 1024;
+export const EXPORT_CHUNK_BYTES = MIB;
 
 const savedPageSchema = pageInkSchema.extend({
   annotationId: z.string(),

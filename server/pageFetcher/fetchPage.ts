@@ -1,3 +1,4 @@
+import { MIB } from '../../protocol/units';
 import { httpUrlSchema, MAX_PAGE_SIZE_MIB, type FetchedPage } from '../../protocol/web/pageFetcher';
 import { sendGuardedRequest, type AddressPolicy } from './guardedRequest';
 import { PageFetchError } from './PageFetchError';
@@ -9,7 +10,7 @@ export interface PageFetcherOptions extends AddressPolicy {
   timeoutMs?: number;
 }
 
-const DEFAULT_MAX_SIZE_BYTES = MAX_PAGE_SIZE_MIB * 1024 * 1024;
+const DEFAULT_MAX_SIZE_BYTES = MAX_PAGE_SIZE_MIB * MIB;
 const DEFAULT_TIMEOUT_MS = 15_000;
 const MAX_REDIRECT_COUNT = 10;
 const REDIRECT_STATUSES = new Set([301, 302, 303, 307, 308]);

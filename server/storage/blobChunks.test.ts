@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
-import { MAX_FILE_SIZE_BYTES, MIB } from '../../protocol/api/files';
+import { MAX_FILE_SIZE_BYTES } from '../../protocol/api/files';
+import { MIB } from '../../protocol/units';
 import { writeChunks } from './blobChunks';
 
 const discardingSql = { queryRows: () => Promise.resolve([]) };

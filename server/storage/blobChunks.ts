@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
-import { MAX_FILE_SIZE_BYTES, MIB } from '../../protocol/api/files';
+import { MAX_FILE_SIZE_BYTES } from '../../protocol/api/files';
+import { MIB } from '../../protocol/units';
 import { ApiError } from '../ApiError';
 import type { Sql } from './Postgres';
 

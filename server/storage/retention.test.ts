@@ -1,6 +1,6 @@
+import { DAY_MS, MINUTE_MS } from '../../protocol/units';
 import { selectExpiredBackupIds } from './retention';
 
-const MINUTE_MS = 60_000;
 const START_TIME_MS = Date.parse('2020-01-01T00:00:00Z');
 
 /** Applies the rule after each backup, as the server does. Returns the kept times, newest first. */
@@ -19,7 +19,7 @@ const countPeriods = (times: string[], format: string) =>
   new Set(times.map((time) => time.slice(0, format.length))).size;
 
 it('keeps ten backups however old they are', () => {
-  expect(simulateBackups(10, 365 * 24 * 60 * MINUTE_MS)).toHaveLength(10);
+  expect(simulateBackups(10, 365 * DAY_MS)).toHaveLength(10);
 });
 
 it('keeps only the latest ten of a burst', () => {

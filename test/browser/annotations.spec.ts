@@ -1,9 +1,9 @@
-import AxeBuilder from '@axe-core/playwright';
 import { degrees, PDFDocument } from '@cantoo/pdf-lib';
 import { expect, test, type Locator, type Page } from '@playwright/test';
 import { PEN_COLORS } from '../../src/storage/schemas/annotationTools';
 import { createNovelEpub } from '../fixtures/bookEpub';
 import { createScorePdf } from '../fixtures/scorePdf';
+import { expectNoAxeViolations } from '../support/accessibility';
 import {
   closeReader,
   getButton,
@@ -121,7 +121,7 @@ test.describe('on a score', () => {
     await page.keyboard.press('Control+z');
 
     await expect(getStrokePaths(page)).toHaveCount(1);
-    expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+    await expectNoAxeViolations(page);
   });
 });
 

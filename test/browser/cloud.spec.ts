@@ -1,10 +1,10 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import { PEN_COLORS } from '../../src/storage/schemas/annotationTools';
 import { createNovelEpub } from '../fixtures/bookEpub';
 import { createScorePdf } from '../fixtures/scorePdf';
 import { ApiClient, createForm } from '../server/support/ApiClient';
 import { hasTestDatabase } from '../server/support/testDatabase';
+import { expectNoAxeViolations } from '../support/accessibility';
 import {
   closeReader,
   expectPage,
@@ -110,7 +110,7 @@ test('without a server the screen explains the set-up, and names a wrong address
   await expect(page.getByRole('alert')).toContainText('Check the address');
   await submitCredentials(page, { ...credentials, libraryKey: '0123abcd' });
   await expect(page.getByRole('alert')).toContainText('does not accept this library key');
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  await expectNoAxeViolations(page);
 });
 
 test('an upload that cannot reach the server finishes at the next launch', async ({
@@ -123,7 +123,7 @@ test('an upload that cannot reach the server finishes at the next launch', async
   await page.route('**/files', (route) => route.abort());
   await pressButtons(page, 'Upload Sonata');
   await expect(getButton(page, 'Retry Sonata')).toBeVisible();
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  await expectNoAxeViolations(page);
 
   await page.unrouteAll();
   await page.reload();

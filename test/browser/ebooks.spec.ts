@@ -4,7 +4,6 @@ import {
   getBookLink,
   getBookText,
   getChapterFrame,
-  openBook,
 } from '../ebooks/bookActions';
 import { createComicEpub, createEpub, createProse, createXhtml } from '../fixtures/bookEpub';
 import { createScriptedChapter, createScriptedEpub } from '../fixtures/scriptedEpub';
@@ -12,6 +11,7 @@ import {
   closeReader,
   getViewerFrame,
   openDocument,
+  openReaderWith,
   pressReaderButton,
   showReaderBars,
 } from '../support/appActions';
@@ -36,7 +36,7 @@ async function openNovel(page: Page, isRightToLeft = false): Promise<void> {
     contents: { Start: 'chapter1.xhtml', Turning: 'chapter2.xhtml#s90' },
     isRightToLeft,
   });
-  await openBook(page, 'Novel', file);
+  await openReaderWith(page, 'Novel', file);
 }
 
 const pollFrameRect = (page: Page, name: 'top' | 'height') =>
@@ -120,7 +120,7 @@ test('a second double tap restores the font size', async ({ page }) => {
 
 test("the night theme overrides a book's colours", async ({ page }) => {
   const chapters = [createXhtml('<p style="color: black; background: white">Text</p>')];
-  await openBook(page, 'Novel', await createEpub('Novel', { chapters }));
+  await openReaderWith(page, 'Novel', await createEpub('Novel', { chapters }));
 
   await chooseDisplayOptions(page, 'Night');
 
@@ -146,7 +146,7 @@ test('in scroll mode a gesture moves the text by half the screen, and marks the 
 
 test('acceptance check 10 holds for a zoomed fixed-layout page', async ({ page }) => {
   await page.setViewportSize({ width: 1000, height: 600 });
-  await openBook(page, 'Comic', await createComicEpub('Comic'));
+  await openReaderWith(page, 'Comic', await createComicEpub('Comic'));
   await enableGestures(page);
   await chooseDisplayOptions(page, 'Scrolls a step');
   await page.mouse.dblclick(500, 200);
@@ -162,7 +162,7 @@ test("over http, a book's scripts do not run and it loads nothing", async ({ pag
     '/control': respondWith('application/xhtml+xml', createScriptedChapter('')),
   });
   try {
-    await openBook(page, 'Scripted', await createScriptedEpub('Scripted', site.origin));
+    await openReaderWith(page, 'Scripted', await createScriptedEpub('Scripted', site.origin));
     await getBookLink(page, 'Scripted link').click();
 
     await expectTextOnScreen(page, 'Scripted link');

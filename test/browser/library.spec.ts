@@ -1,6 +1,6 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 import { createScorePdf } from '../fixtures/scorePdf';
+import { expectNoAxeViolations } from '../support/accessibility';
 import {
   closeReader,
   expectPage,
@@ -47,7 +47,7 @@ test('reading fills Recent, Frequently used and Bookmarks, and a bookmark opens 
     'Bookmarks',
     'All Documents',
   ]);
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  await expectNoAxeViolations(page);
   await getDocumentButton(page, 'Page 2').click();
   await expectPage(page, 2, 5);
 });

@@ -33,7 +33,7 @@ function measureText(root: Locator, text: string): Promise<DOMRect[]> {
 }
 
 test.describe('an article', () => {
-  test('keeps its text and lists, and loses its clutter', async ({ page, openLivePage }) => {
+  test('keeps its text and lists, and loses its boilerplate', async ({ page, openLivePage }) => {
     await (await openLivePage(ARTICLE_PAGE)).configurePage(READING_VIEW);
 
     const article = page.locator('.reading-view');

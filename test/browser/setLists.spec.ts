@@ -1,7 +1,7 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 import { createScorePdf } from '../fixtures/scorePdf';
 import { createSongbookPdf } from '../fixtures/songbookPdf';
+import { expectNoAxeViolations } from '../support/accessibility';
 import {
   closeReader,
   expectPage,
@@ -104,7 +104,7 @@ test('the item menu moves and removes an item, and Undo puts it back', async ({ 
   await getButton(page, 'Undo').click();
 
   await expectItemOrder(page, ['Reel', 'Air', 'Jig']);
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  await expectNoAxeViolations(page);
 });
 
 test('on a phone, a set list is renamed and duplicated, and its copy deleted', async ({ page }) => {

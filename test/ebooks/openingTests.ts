@@ -1,9 +1,9 @@
 import { expect, test } from '@playwright/test';
+import { MIB } from '../../protocol/units';
 import type { ViewerErrorCode } from '../../protocol/viewer/ViewerError';
 import { createEncryptionXml, createEpubFiles, createXhtml, createZip } from '../fixtures/bookEpub';
 import type { ViewerSuite } from './ViewerSuite';
 
-const MIB = 2 ** 20;
 const BOOK_FILES = createEpubFiles('Book', { chapters: [createXhtml('<p>Text</p>')] });
 
 /** Adds an entry of 4 MiB whose record in the central directory declares `declaredBytes`. */

@@ -4,7 +4,7 @@ import {
   type ViewerMessage,
   type ViewerRequest,
 } from '../../protocol/viewer/messages';
-import { serializeError } from '../../protocol/viewer/ViewerError';
+import { answerViewerRequest } from '../support/answerViewerRequest';
 import type { WebView } from './doubles/reactNativeWebView';
 
 export const PAGE_COUNT = 10;
@@ -46,17 +46,8 @@ export class ScriptedViewerPage {
   }
 
   private answerRequest(request: ViewerRequest): void {
-    const { requestId, name, params } = request;
     this.requests.push(request);
-    try {
-      this.postMessage({
-        type: 'result',
-        requestId,
-        result: this.handlers[name]?.(params as never) ?? null,
-      });
-    } catch (error) {
-      this.postMessage({ type: 'error', requestId, error: serializeError(error) });
-    }
+    this.postMessage(answerViewerRequest(this.handlers, request));
   }
 
   private postMessage(message: ViewerMessage): void {

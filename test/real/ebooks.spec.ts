@@ -4,12 +4,9 @@ import { expect, test } from '@playwright/test';
 import { FORWARD } from '../ebooks/BookViewer';
 import { ViewerSuite } from '../ebooks/ViewerSuite';
 import { requireDataDirectory } from '../support/externalData';
-import { launchChromiumWebView } from '../support/webView/launchChromiumWebView';
-import { launchWebKitWebView } from '../support/webView/launchWebKitWebView';
+import { WEB_VIEW_LAUNCHERS } from '../support/webView/launchers';
 
 const resolveDocument = requireDataDirectory('DOCUMENTS_DIR');
-
-const LAUNCHERS = { Chromium: launchChromiumWebView, WebKitGTK: launchWebKitWebView };
 
 const SECTION_COUNTS = {
   'childrens-literature.epub': 3,
@@ -22,7 +19,7 @@ const SECTION_COUNTS = {
   'wasteland-woff-obf.epub': 1,
 };
 
-for (const [engineName, launchWebView] of Object.entries(LAUNCHERS)) {
+for (const [engineName, launchWebView] of Object.entries(WEB_VIEW_LAUNCHERS)) {
   test.describe(`real books in ${engineName}`, () => {
     const suite = new ViewerSuite(launchWebView);
 

@@ -8,8 +8,7 @@ import { createStroke } from '../fixtures/strokes';
 import { requireDataDirectory } from '../support/externalData';
 import { expectSameEdges, findColorEdges } from '../support/inkPixels';
 import { DOCUMENT_ID as documentId, FileUrlViewer } from '../support/webView/FileUrlViewer';
-import { launchChromiumWebView } from '../support/webView/launchChromiumWebView';
-import { launchWebKitWebView } from '../support/webView/launchWebKitWebView';
+import { WEB_VIEW_LAUNCHERS } from '../support/webView/launchers';
 import type { WebViewDriver } from '../support/webView/WebViewDriver';
 
 const resolveDocument = requireDataDirectory('DOCUMENTS_DIR');
@@ -18,10 +17,7 @@ const STROKE = createStroke('pen', '0.3 0.4 0.7 0.45');
 const NOTE = { x: 0.2, y: 0.2, text: 'ゆっくり', color: '#000000', fontSize: 0.03 };
 const SAVED_PAGE = { annotationId: 'annotation', pageIndex: 0, strokes: [STROKE], notes: [NOTE] };
 
-for (const [engineName, launchWebView] of [
-  ['Chromium', launchChromiumWebView],
-  ['WebKitGTK', launchWebKitWebView],
-] as const) {
+for (const [engineName, launchWebView] of Object.entries(WEB_VIEW_LAUNCHERS)) {
   test.describe(`ink from file:// in ${engineName}`, () => {
     let driver: WebViewDriver;
 

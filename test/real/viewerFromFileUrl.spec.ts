@@ -2,15 +2,12 @@ import { expect, test } from '@playwright/test';
 import { getScanPdf } from '../fixtures/largeScanPdf';
 import { requireDataDirectory } from '../support/externalData';
 import { createPageView, DOCUMENT_ID, FileUrlViewer } from '../support/webView/FileUrlViewer';
-import { launchChromiumWebView } from '../support/webView/launchChromiumWebView';
-import { launchWebKitWebView } from '../support/webView/launchWebKitWebView';
+import { WEB_VIEW_LAUNCHERS } from '../support/webView/launchers';
 import type { WebViewDriver } from '../support/webView/WebViewDriver';
 
 const resolveDocument = requireDataDirectory('DOCUMENTS_DIR');
 
-const LAUNCHERS = { Chromium: launchChromiumWebView, WebKitGTK: launchWebKitWebView };
-
-for (const [engineName, launchWebView] of Object.entries(LAUNCHERS)) {
+for (const [engineName, launchWebView] of Object.entries(WEB_VIEW_LAUNCHERS)) {
   test.describe(`the viewer from file:// in ${engineName}`, () => {
     let driver: WebViewDriver;
     let viewer: FileUrlViewer;

@@ -34,7 +34,7 @@ const COLLECTION_ROUTES = [
 describeBackend('access control', (fixture) => {
   let ownerKey: string;
   let owner: ApiClient;
-  let stranger: ApiClient;
+  let otherClient: ApiClient;
   let fileId: string;
   let backupId: string;
 
@@ -45,7 +45,7 @@ describeBackend('access control', (fixture) => {
     const { backend, serverUrl } = fixture;
     ownerKey = (await backend.createLibrary()).libraryKey;
     owner = new ApiClient(serverUrl, ownerKey);
-    stranger = new ApiClient(serverUrl, (await backend.createLibrary()).libraryKey);
+    otherClient = new ApiClient(serverUrl, (await backend.createLibrary()).libraryKey);
     fileId = await owner.uploadFile(CONTENT);
     backupId = createdResourceSchema.parse(
       await readResult(owner.postJson('/backups', MANIFEST)),
@@ -64,29 +64,29 @@ describeBackend('access control', (fixture) => {
   );
 
   it.each(RESOURCE_ROUTES)('%s %s is not found with another key', async (method, route) => {
-    expect((await stranger.sendRequest(method, resolveRoute(route))).status).toBe(404);
+    expect((await otherClient.sendRequest(method, resolveRoute(route))).status).toBe(404);
     expect((await owner.sendRequest(method, resolveRoute(route))).ok).toBe(true);
   });
 
   it.each(['/files', '/backups'])('GET %s lists nothing of another library', async (route) => {
-    expect(await (await stranger.sendRequest('GET', route)).json()).toEqual([]);
+    expect(await (await otherClient.sendRequest('GET', route)).json()).toEqual([]);
   });
 
   it('does not reveal that another library has a hash', async () => {
-    const response = await stranger.postJson('/blobs/missing', MANIFEST.fileHashes);
+    const response = await otherClient.postJson('/blobs/missing', MANIFEST.fileHashes);
     expect(await response.json()).toEqual(MANIFEST.fileHashes);
   });
 
   it("does not let a manifest pin another library's content", async () => {
-    const result = await readResult(stranger.postJson('/backups', MANIFEST));
+    const result = await readResult(otherClient.postJson('/backups', MANIFEST));
     expect(result).toMatchObject({ status: 409, code: 'blobsMissing' });
   });
 
   it('keeps equal content in two libraries apart', async () => {
-    const strangerFileId = await stranger.uploadFile(CONTENT);
-    await stranger.sendRequest('DELETE', `/files/${strangerFileId}`);
+    const otherFileId = await otherClient.uploadFile(CONTENT);
+    await otherClient.sendRequest('DELETE', `/files/${otherFileId}`);
 
-    expect(strangerFileId).not.toBe(fileId);
+    expect(otherFileId).not.toBe(fileId);
     expect(await owner.hashFile(fileId)).toBe(hashContent(CONTENT));
   });
 

@@ -1,4 +1,4 @@
-import { FolderCloudStore } from '../../dev/FolderCloudStore';
+import { DirectoryCloudStore } from '../../dev/DirectoryCloudStore';
 import { CLOUD_STORE_CONTRACT, runCloudStoreCase } from '../contracts/cloudStoreContract';
 import { MemoryFileStore } from '../support/MemoryFileStore';
 import { describeBackend } from './support/describeBackend';
@@ -7,10 +7,10 @@ import { createPhoneStores } from './support/phoneCloudStore';
 // test/browser/cloudStoreContract.spec.ts runs the same cases on the browser's adapter.
 const CASES = Object.entries(CLOUD_STORE_CONTRACT);
 
-describe('the folder stand-in', () => {
+describe('the directory stand-in', () => {
   it.each(CASES)('%s', async (caseName, { expected }) => {
     const fileStore = new MemoryFileStore();
-    const store = new FolderCloudStore(fileStore);
+    const store = new DirectoryCloudStore(fileStore);
     expect(await runCloudStoreCase(caseName, store, fileStore)).toEqual(expected);
   });
 });

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { MIB } from '../../protocol/api/files';
+import { MIB } from '../../protocol/units';
 import { deleteAbandonedBlobs } from '../../server/storage/blobs';
 import { TEMPORARY_DIRECTORY } from '../../src/storage/filePaths';
 import { DOCUMENTS } from '../../src/storage/schemas/document';

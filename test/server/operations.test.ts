@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { MIB } from '../../protocol/api/files';
+import { MIB } from '../../protocol/units';
 import { deleteAbandonedBlobs } from '../../server/storage/blobs';
 import { waitUntil } from '../support/waitUntil';
 import { ApiClient, hashContent, readResult } from './support/ApiClient';

@@ -19,20 +19,20 @@ import { BOOKMARKS } from '../../src/storage/schemas/bookmark';
 import type { TransferRequest } from '../../src/storage/schemas/cloud';
 import { createDocumentFields, DOCUMENTS } from '../../src/storage/schemas/document';
 import { SET_LISTS } from '../../src/storage/schemas/setList';
-import { FOLDER_LIBRARY_ID, FolderCloudStore } from '../../dev/FolderCloudStore';
+import { DIRECTORY_LIBRARY_ID, DirectoryCloudStore } from '../../dev/DirectoryCloudStore';
 import { MemoryFileStore } from './MemoryFileStore';
 import { MemoryKeyValueStore } from './MemoryKeyValueStore';
 import { waitUntil } from './waitUntil';
 
 /** A cloud library that any number of devices can connect to. */
-interface TestLibrary {
+interface TestCloudLibrary {
   libraryId: string;
   createStore: (fileStore: FileStore) => CloudStore;
 }
 
-export function createFolderLibrary(libraryId = FOLDER_LIBRARY_ID): TestLibrary {
-  const folderStore = new MemoryFileStore();
-  return { libraryId, createStore: (fileStore) => new FolderCloudStore(fileStore, folderStore) };
+export function createFolderLibrary(libraryId = DIRECTORY_LIBRARY_ID): TestCloudLibrary {
+  const remoteStore = new MemoryFileStore();
+  return { libraryId, createStore: (fileStore) => new DirectoryCloudStore(fileStore, remoteStore) };
 }
 
 /** Stops the sessions' timers from running by themselves, and leaves I/O working. */
@@ -70,12 +70,12 @@ type DeviceStorage = Awaited<ReturnType<typeof openDeviceStorage>>;
 /** The app's cloud logic on one device, without a user interface. */
 export class CloudDevice {
   private constructor(
-    private readonly library: TestLibrary,
+    private readonly library: TestCloudLibrary,
     readonly storage: DeviceStorage,
     readonly session: CloudSession,
   ) {}
 
-  static async start(library: TestLibrary, stores?: PersistentStores) {
+  static async start(library: TestCloudLibrary, stores?: PersistentStores) {
     const storage = await openDeviceStorage(stores);
     const store = library.createStore(storage.fileStore);
     const session = await startCloudSession({ ...storage, store, libraryId: library.libraryId });

@@ -1,8 +1,9 @@
 import type { CommandHandlers } from '../../protocol/viewer/commands';
 import type { ViewerMessage, ViewerRequest } from '../../protocol/viewer/messages';
-import { serializeError, ViewerError } from '../../protocol/viewer/ViewerError';
+import { ViewerError } from '../../protocol/viewer/ViewerError';
 import type { View, ViewOffset } from '../../protocol/viewer/views';
 import { ViewerClient } from '../../src/core/ViewerClient';
+import { answerViewerRequest } from './answerViewerRequest';
 
 /** Describes a view with page numbers: "a:1" is a page, "a:2/1" halves and "a:1|2" a spread. */
 function describeView(view: View): string {
@@ -78,17 +79,9 @@ export class FakeViewerPage {
     return { kind: 'scroll', scrollY: 0 };
   }
 
-  private async answerRequest({ requestId, name, params }: ViewerRequest): Promise<void> {
+  private async answerRequest(request: ViewerRequest): Promise<void> {
     const requestGeneration = await Promise.resolve(this.generation);
     if (requestGeneration !== this.generation) return;
-    try {
-      this.postMessage({
-        type: 'result',
-        requestId,
-        result: this.handlers[name]?.(params as never) ?? null,
-      });
-    } catch (error) {
-      this.postMessage({ type: 'error', requestId, error: serializeError(error) });
-    }
+    this.postMessage(answerViewerRequest(this.handlers, request));
   }
 }

@@ -45,7 +45,7 @@ export function expectSameEdges(actual: number[], expected: number[]): void {
 
 export const SAMPLE_NOTE = 'Più mosso <b>&amp;</b> (é) \\';
 
-/** Draws a line and erases its end, places a stamp, and adds a note, each in its own color. */
+/** Draws a line and erases its end, and adds a stamp and a note, each in its own color. */
 export async function drawSampleMarks(page: Page): Promise<void> {
   await selectOptions(page, 'Pen', 'Red', 'Large');
   await drawWithPen(page, [

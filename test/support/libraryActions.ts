@@ -1,6 +1,13 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { ExpressionName } from '../faces/faceScripts';
-import { getButton, importFiles, openApp, selectTab, type UploadFile } from './appActions';
+import {
+  getButton,
+  importFiles,
+  openApp,
+  pickFiles,
+  selectTab,
+  type UploadFile,
+} from './appActions';
 import { performGesture } from './faceActions';
 import { getClientRect, getPageCanvas } from './readerActions';
 
@@ -50,9 +57,7 @@ export async function createSetList(page: Page, name: string, itemTitles: string
 
 /** Picks an index file in the Tunes screen. `file` is a path or an in-memory file. */
 export async function pickIndexFile(page: Page, file: string | UploadFile): Promise<void> {
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Import index').click();
-  await (await fileChooser).setFiles(file);
+  await pickFiles(page, 'Import index', file);
 }
 
 /** Presses the mouse button on `element` and moves by an offset. The caller releases it. */

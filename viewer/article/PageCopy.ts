@@ -47,10 +47,10 @@ export class PageCopy {
   }
 
   /**
-   * Puts each element where its source belongs in `content`, in place of what was copied from that
+   * Inserts each element at its source's position in `content`, replacing what was copied from that
    * source. `elementsBySource` is in document order.
    */
-  placeElements(content: Element, elementsBySource: Map<Element, Element>): void {
+  insertElements(content: Element, elementsBySource: Map<Element, Element>): void {
     const remainingPairs = this.listSourcePairs(content, '*').reverse();
     let pair = remainingPairs.pop();
     for (const [source, element] of elementsBySource) {

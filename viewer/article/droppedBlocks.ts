@@ -6,16 +6,16 @@ const LIST_SELECTOR = 'ul, ol, dl';
 const CONTAINER_SELECTOR = `${LIST_SELECTOR}, table, figure`;
 const BLOCK_SELECTOR = `:is(${HEADING_SELECTOR}, ${CONTAINER_SELECTOR}, p, pre):not(:is(${CONTAINER_SELECTOR}) *)`;
 
-const CLUTTER_SELECTOR =
+const BOILERPLATE_SELECTOR =
   'nav, aside, header, footer, form, [role="navigation"], [aria-hidden="true"]';
-const CLUTTER_NAME_PATTERN =
+const BOILERPLATE_NAME_PATTERN =
   /\bads?\b|advert|breadcrumb|comment|footer|menu|\bmeta\b|newsletter|promo|related|review|share|sidebar|social|\btoc\b/i;
 
-function isClutter(block: Element, scope: Element): boolean {
+function isBoilerplate(block: Element, scope: Element): boolean {
   const ancestors = listAncestors(block);
   return ancestors.slice(0, ancestors.indexOf(scope)).some((element) => {
     const names = `${element.id} ${element.classList.value}`;
-    return element.matches(CLUTTER_SELECTOR) || CLUTTER_NAME_PATTERN.test(names);
+    return element.matches(BOILERPLATE_SELECTOR) || BOILERPLATE_NAME_PATTERN.test(names);
   });
 }
 
@@ -48,7 +48,8 @@ export function findDroppedBlocks(keptSources: Element[]): Element[] {
     const isContent: boolean = block.matches(HEADING_SELECTOR)
       ? isNextBlockShown
       : block.matches(LIST_SELECTOR) && !isMenu(block);
-    const isDropped: boolean = !keptElements.has(block) && isContent && !isClutter(block, scope);
+    const isDropped: boolean =
+      !keptElements.has(block) && isContent && !isBoilerplate(block, scope);
     if (isDropped) droppedBlocks.unshift(block);
     isNextBlockShown = isDropped || keptElements.has(block);
   }

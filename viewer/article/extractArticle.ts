@@ -71,9 +71,9 @@ export function extractArticle(page: Document): Article | null {
   const restoredBlocks = findDroppedBlocks(keptSources).map(
     (block) => [block, copy.document.importNode(block, true)] as const,
   );
-  copy.placeElements(content, new Map(restoredBlocks));
+  copy.insertElements(content, new Map(restoredBlocks));
   DOMPurify.sanitize(content, SANITIZER_CONFIG);
-  copy.placeElements(content, sheets);
+  copy.insertElements(content, sheets);
   if (sheets.size === 0 && content.textContent.trim().length < MIN_ARTICLE_LENGTH) return null;
 
   const titleHeading = findTitleHeading(page);

@@ -42,13 +42,18 @@ export function createCloudCopyFields(libraryId: string, fileId: string): Partia
   return { cloudFileId: fileId, cloudLibraryId: libraryId, isCloudCopyMissing: false };
 }
 
+/** Identifies the document's file, and its copy in the cloud library `libraryId`. */
+export function getTransferTarget(document: FileDocument, libraryId: string) {
+  const fileId = document.cloudLibraryId === libraryId ? document.cloudFileId : null;
+  return { sha256: document.sha256, fileName: getFileName(document), fileId };
+}
+
 export function createTransferRequest(
   kind: TransferRequest['kind'],
   document: FileDocument,
   libraryId: string,
 ): TransferRequest {
-  const fileId = document.cloudLibraryId === libraryId ? document.cloudFileId : null;
-  return { kind, sha256: document.sha256, fileName: getFileName(document), fileId };
+  return { kind, ...getTransferTarget(document, libraryId) };
 }
 
 /** Keeps `updatedAt`, by which a restore tells whose work is newer. */

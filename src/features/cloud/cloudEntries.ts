@@ -2,7 +2,12 @@ import type { CloudFile } from '../../../protocol/api/files';
 import type { TransferRequest } from '../../storage/schemas/cloud';
 import type { DocumentRecord } from '../../storage/schemas/document';
 import { sortByTitle } from '../library/searchText';
-import { getCloudCopyStatus, getFileName, isFileDocument, type FileDocument } from './cloudCopies';
+import {
+  getCloudCopyStatus,
+  getTransferTarget,
+  isFileDocument,
+  type FileDocument,
+} from './cloudCopies';
 
 /** A file that is on this device, in the cloud, or both. */
 export interface CloudEntry extends Omit<TransferRequest, 'kind'> {
@@ -14,16 +19,12 @@ export interface CloudEntry extends Omit<TransferRequest, 'kind'> {
 }
 
 function createDocumentEntry(document: FileDocument, libraryId: string): CloudEntry {
-  const { title, sha256, sizeBytes } = document;
-  const cloudStatus = getCloudCopyStatus(document, libraryId);
   return {
-    title,
-    sha256,
-    sizeBytes,
-    fileName: getFileName(document),
-    fileId: cloudStatus === 'none' ? null : document.cloudFileId,
+    ...getTransferTarget(document, libraryId),
+    title: document.title,
+    sizeBytes: document.sizeBytes,
     deviceStatus: document.localPath === null ? 'recordOnly' : 'present',
-    cloudStatus,
+    cloudStatus: getCloudCopyStatus(document, libraryId),
   };
 }
 

@@ -1,10 +1,11 @@
+import { MINUTE_MS } from '../../../protocol/units';
 import type { Unsubscribe } from '../../core/emitter';
 import type { BackupRunner } from './backup/BackupRunner';
 import type { DeviceDependencies } from './CloudDependencies';
 import type { TransferQueue } from './transfers/TransferQueue';
 
 export const MIN_RETRY_DELAY_MS = 30_000;
-const MAX_RETRY_DELAY_MS = 15 * 60_000;
+const MAX_RETRY_DELAY_MS = 15 * MINUTE_MS;
 
 /** Retries postponed work when the network or the user returns, and otherwise with a backoff. */
 export function scheduleRetries(

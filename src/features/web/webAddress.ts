@@ -42,7 +42,7 @@ function decodeUrl(url: string): string {
   }
 }
 
-/** Returns `url` without a fragment that only names a spot in the page. `#/` and `#!` are routes. */
+/** Returns `url` without a fragment that only names an anchor in it. `#/` and `#!` are routes. */
 export function getPageUrl(url: string): string {
   return url.replace(/#(?![/!]).*/, '');
 }

@@ -2,7 +2,7 @@ import { listAncestors } from '../../webpage/elementTree';
 import { buildElement } from '../buildElement';
 import { listTextNodes } from '../text';
 import { isChordName } from './chordNames';
-import { readSheetLines, type PlacedText, type SheetLine } from './sheetLines';
+import { readSheetLines, type PositionedText, type SheetLine } from './sheetLines';
 
 const MIN_CHORD_COUNT = 3;
 /** Measuring each character of a longer text would be slow, and no song is this long. */
@@ -15,9 +15,9 @@ function findChordElements(page: Document): Element[] {
   return chords.filter((chord, index) => !chord.contains(chords[index + 1] ?? null));
 }
 
-function measureText(container: Element, chordElements: Element[]): PlacedText[] {
+function measureText(container: Element, chordElements: Element[]): PositionedText[] {
   const range = container.ownerDocument.createRange();
-  return listTextNodes(container).flatMap((node): PlacedText[] => {
+  return listTextNodes(container).flatMap((node): PositionedText[] => {
     const chord = chordElements.find((element) => element.contains(node));
     if (chord) {
       range.selectNodeContents(chord);
@@ -34,7 +34,7 @@ function measureText(container: Element, chordElements: Element[]): PlacedText[]
 }
 
 /** Wrapped lines would interleave with each other's chords, so the sheet is briefly widened. */
-function measureUnwrappedText(container: Element, chordElements: Element[]): PlacedText[] {
+function measureUnwrappedText(container: Element, chordElements: Element[]): PositionedText[] {
   const { style } = container as HTMLElement;
   const { minWidth } = style;
   style.minWidth = 'max-content';
@@ -44,7 +44,7 @@ function measureUnwrappedText(container: Element, chordElements: Element[]): Pla
 }
 
 /** In a lesson's prose, chords stand beside the words and not above them. */
-function areChordsAboveLyrics(items: PlacedText[]): boolean {
+function areChordsAboveLyrics(items: PositionedText[]): boolean {
   const chords = items.filter((item) => item.isChord);
   const inlineChords = chords.filter(({ rect }) =>
     items.some((item) => !item.isChord && Math.abs(item.rect.y - rect.y) < rect.height / 2),
@@ -68,7 +68,7 @@ function renderLine({ segments, startsStanza }: SheetLine): HTMLElement {
   return line;
 }
 
-/** Maps a song whose chords are placed by the site's CSS or by tables to its Reading view form. */
+/** Maps a song whose chords are positioned by the site's CSS or by tables to its Reading view form. */
 export function findPositionedSheets(page: Document): Map<Element, HTMLElement> {
   const chordElements = findChordElements(page);
   const container = listAncestors(chordElements[0] ?? null).find(

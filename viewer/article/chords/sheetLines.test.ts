@@ -1,9 +1,9 @@
-import { readSheetLines, type PlacedText } from './sheetLines';
+import { readSheetLines, type PositionedText } from './sheetLines';
 
 const CELL_WIDTH = 10;
 const CELL_HEIGHT = 20;
 
-function placeText(line: string, rowIndex: number, isChord: boolean): PlacedText[] {
+function layOutText(line: string, rowIndex: number, isChord: boolean): PositionedText[] {
   return Array.from(line.matchAll(isChord ? /\S+/g : /\S/g), ({ 0: text, index }) => ({
     text,
     isChord,
@@ -16,35 +16,35 @@ function placeText(line: string, rowIndex: number, isChord: boolean): PlacedText
   }));
 }
 
-const placeChords = (line: string, rowIndex: number) => placeText(line, rowIndex, true);
-const placeLyrics = (line: string, rowIndex: number) => placeText(line, rowIndex, false);
+const layOutChords = (line: string, rowIndex: number) => layOutText(line, rowIndex, true);
+const layOutLyrics = (line: string, rowIndex: number) => layOutText(line, rowIndex, false);
 
 /** Formats each line in ChordPro notation. */
-function readAsChordPro(...groups: PlacedText[][]): string[] {
+function readAsChordPro(...groups: PositionedText[][]): string[] {
   return readSheetLines(groups.flat()).map(({ segments }) =>
     segments.map(({ chord, lyrics }) => (chord ? `[${chord}]${lyrics}` : lyrics)).join(''),
   );
 }
 
 test('a chord stays on the syllable below it', () => {
-  expect(readAsChordPro(placeChords(' G      D7', 0), placeLyrics('Amazing grace', 1))).toEqual([
+  expect(readAsChordPro(layOutChords(' G      D7', 0), layOutLyrics('Amazing grace', 1))).toEqual([
     'A[G]mazing [D7]grace',
   ]);
 });
 
 test('a chord finds its lyrics when they come first in the markup', () => {
-  expect(readAsChordPro(placeLyrics('That saved', 1), placeChords('     G', 0))).toEqual([
+  expect(readAsChordPro(layOutLyrics('That saved', 1), layOutChords('     G', 0))).toEqual([
     'That [G]saved',
   ]);
 });
 
 test('an instrumental line stays apart from the next verse', () => {
-  expect(readAsChordPro(placeChords('C  F', 0), placeChords('G', 1), placeLyrics('Oh', 2))).toEqual(
-    ['[C][F]', '[G]Oh'],
-  );
+  expect(
+    readAsChordPro(layOutChords('C  F', 0), layOutChords('G', 1), layOutLyrics('Oh', 2)),
+  ).toEqual(['[C][F]', '[G]Oh']);
 });
 
 test('a wider gap than usual starts a stanza', () => {
-  const items = [0, 1, 3].flatMap((rowIndex) => placeLyrics('la', rowIndex));
+  const items = [0, 1, 3].flatMap((rowIndex) => layOutLyrics('la', rowIndex));
   expect(readSheetLines(items).map((line) => line.startsStanza)).toEqual([true, false, true]);
 });

@@ -1,7 +1,7 @@
 import type { Rect } from '../../../protocol/geometry';
 
 /** One chord, or one character of the lyrics, where the page displays it. */
-export interface PlacedText {
+export interface PositionedText {
   text: string;
   isChord: boolean;
   rect: Rect;
@@ -21,13 +21,13 @@ export interface SheetLine {
 interface Row {
   top: number;
   bottom: number;
-  items: PlacedText[];
+  items: PositionedText[];
 }
 
 /** In line heights. */
 const MIN_WORD_GAP = 0.15;
 
-function groupIntoRows(items: PlacedText[]): Row[] {
+function groupIntoRows(items: PositionedText[]): Row[] {
   const rows: Row[] = [];
   for (const item of items) {
     const { y, height } = item.rect;
@@ -64,9 +64,9 @@ function mergeChordRows(rows: Row[]): Row[] {
   return mergedRows;
 }
 
-function splitIntoSegments(items: PlacedText[]): SheetSegment[] {
+function splitIntoSegments(items: PositionedText[]): SheetSegment[] {
   // A chord belongs to the first character whose center is to the right of the chord's left edge.
-  const getSortKey = ({ isChord, rect }: PlacedText) => rect.x + (isChord ? 0 : rect.width / 2);
+  const getSortKey = ({ isChord, rect }: PositionedText) => rect.x + (isChord ? 0 : rect.width / 2);
   let segment: SheetSegment = { chord: '', lyrics: '' };
   const segments = [segment];
   let previous: { segment: SheetSegment; right: number } | null = null;
@@ -86,7 +86,7 @@ function splitIntoSegments(items: PlacedText[]): SheetSegment[] {
 }
 
 /** Recovers which syllable each chord stands over. `items` are in document order, without spaces. */
-export function readSheetLines(items: PlacedText[]): SheetLine[] {
+export function readSheetLines(items: PositionedText[]): SheetLine[] {
   const rows = mergeChordRows(groupIntoRows(items));
   const gaps = rows.map((row, index) => row.top - (rows[index - 1]?.bottom ?? -Infinity));
   const usualGap = Math.min(...gaps.map(Math.abs));

@@ -5,9 +5,9 @@ import {
   ZipReader,
   type FileEntry,
 } from '@zip.js/zip.js/lib/zip-core-custom.js';
+import { MIB } from '../../../protocol/units';
 import { ViewerError } from '../../../protocol/viewer/ViewerError';
 
-const MIB = 2 ** 20;
 const MAX_ENTRY_COUNT = 20_000;
 const MAX_EXPANDED_BYTES = 512 * MIB;
 const MAX_RESOURCE_BYTES = 64 * MIB;

@@ -14,7 +14,7 @@ export interface BookFile {
 }
 
 /** An item of the spine: usually a chapter, or one page of a fixed-layout book. */
-export interface Section extends BookFile {
+interface Section extends BookFile {
   isFixedLayout: boolean;
 }
 

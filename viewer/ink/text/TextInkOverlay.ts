@@ -7,7 +7,7 @@ import { createCanvasContext } from '../createCanvasContext';
 import type { SavedInk } from '../SavedInk';
 import { captureTextPage } from './captureTextPage';
 import { createMarker, MARKER_SIZE_PX } from './createMarker';
-import { locateLayout, type Placement } from './landmarks';
+import { locateLayout, type LayoutPosition } from './landmarks';
 import { measureScreen, type TextScreen } from './TextScreen';
 
 /** An annotation that covers this share of the screen is continued instead of starting another. */
@@ -15,7 +15,7 @@ const MIN_CONTINUED_COVERAGE = 0.9;
 /** Keeps markers below the top bar of the Reader and its camera indicator. */
 const MIN_MARKER_TOP_PX = 112;
 
-type PlacedPage = Placement & { page: SavedPage };
+type LocatedPage = LayoutPosition & { page: SavedPage };
 
 function getArea(rect: Rect | null): number {
   return rect ? rect.width * rect.height : 0;
@@ -47,12 +47,12 @@ export class TextInkOverlay {
     element.querySelectorAll('canvas').forEach(releaseCanvas);
     element.replaceChildren();
     if (!screen) return;
-    const placedPages = this.placePages(screen);
-    if (placedPages.length === 0) return;
-    const displacedPages = placedPages.filter(({ pageRect }) => !pageRect);
+    const locatedPages = this.locatePages(screen);
+    if (locatedPages.length === 0) return;
+    const reflowedPages = locatedPages.filter(({ pageRect }) => !pageRect);
     element.append(
-      this.renderInk(screen, placedPages),
-      ...this.createMarkers(screen, displacedPages),
+      this.renderInk(screen, locatedPages),
+      ...this.createMarkers(screen, reflowedPages),
     );
     screen.container.append(element);
   }
@@ -62,24 +62,24 @@ export class TextInkOverlay {
     if (!screen) throw new Error('No EPUB screen is displayed');
     const screenRect = measureScreen(screen).pageRect;
     const minArea = MIN_CONTINUED_COVERAGE * getArea(screenRect);
-    const continued = this.placePages(screen).find(
+    const continued = this.locatePages(screen).find(
       ({ pageRect }) => pageRect && getArea(intersectRects(pageRect, screenRect)) >= minArea,
     );
     const textPage = await captureTextPage(screen);
     return textPage && { textPage, annotationId: continued?.page.annotationId ?? null };
   }
 
-  private placePages(screen: TextScreen): PlacedPage[] {
+  private locatePages(screen: TextScreen): LocatedPage[] {
     const [section] = screen.sections;
     return this.savedInk.listPages(screen.documentId).flatMap((page) => {
       if (page.textLayout?.sectionIndex !== section.index) return [];
       const { textRect } = measureScreen(screen);
-      const placement = locateLayout(page.textLayout, section.document.body, textRect);
-      return placement ? { ...placement, page } : [];
+      const position = locateLayout(page.textLayout, section.document.body, textRect);
+      return position ? { ...position, page } : [];
     });
   }
 
-  private renderInk(screen: TextScreen, placedPages: PlacedPage[]): HTMLCanvasElement {
+  private renderInk(screen: TextScreen, locatedPages: LocatedPage[]): HTMLCanvasElement {
     const { containerRect, scale } = measureScreen(screen);
     const pixelScale = scale * devicePixelRatio;
     const context = createCanvasContext({
@@ -88,7 +88,7 @@ export class TextInkOverlay {
     });
     context.scale(pixelScale, pixelScale);
     context.translate(-containerRect.x, -containerRect.y);
-    for (const { page, pageRect } of placedPages) {
+    for (const { page, pageRect } of locatedPages) {
       const theme = getPageTheme(page.textLayout, screen.theme);
       if (pageRect) this.savedInk.getDrawing(page, pageRect).paintOnto(context, pageRect, theme);
     }
@@ -96,10 +96,10 @@ export class TextInkOverlay {
     return context.canvas;
   }
 
-  private createMarkers(screen: TextScreen, displacedPages: PlacedPage[]): HTMLElement[] {
+  private createMarkers(screen: TextScreen, reflowedPages: LocatedPage[]): HTMLElement[] {
     const { containerRect, scale } = measureScreen(screen);
     let minTopPx = MIN_MARKER_TOP_PX;
-    return displacedPages
+    return reflowedPages
       .toSorted((first, second) => first.visibleRect.y - second.visibleRect.y)
       .map(({ page, visibleRect }, index, { length }) => {
         const maxTopPx = screen.container.clientHeight - (length - index) * MARKER_SIZE_PX;

@@ -33,7 +33,7 @@ function measureLandmark(body: Node, { nodePath, startOffset, endOffset }: Landm
   return measureSpan({ node, startOffset, endOffset })[0];
 }
 
-function isInPlace(recorded: Rect, current: Rect | undefined, origin: Point): boolean {
+function isAtRecordedPosition(recorded: Rect, current: Rect | undefined, origin: Point): boolean {
   if (!current) return false;
   return [
     current.x - origin.x - recorded.x,
@@ -43,7 +43,7 @@ function isInPlace(recorded: Rect, current: Rect | undefined, origin: Point): bo
   ].every((difference) => Math.abs(difference) <= POSITION_TOLERANCE_PX);
 }
 
-export interface Placement {
+export interface LayoutPosition {
   /** The first of the recorded words that is on the screen. */
   visibleRect: Rect;
   /** Where the recorded screen lies now; `null` if its words have moved relative to each other. */
@@ -55,7 +55,7 @@ export function locateLayout(
   { landmarks, width, height }: TextLayout,
   body: Node,
   textRect: Rect,
-): Placement | null {
+): LayoutPosition | null {
   const pairs = landmarks.map((landmark) => ({
     recorded: landmark.rect,
     current: measureLandmark(body, landmark),
@@ -66,7 +66,9 @@ export function locateLayout(
     x: visible.current.x - visible.recorded.x,
     y: visible.current.y - visible.recorded.y,
   };
-  const isUnchanged = pairs.every(({ recorded, current }) => isInPlace(recorded, current, origin));
+  const isUnchanged = pairs.every(({ recorded, current }) =>
+    isAtRecordedPosition(recorded, current, origin),
+  );
   return {
     visibleRect: visible.current,
     pageRect: isUnchanged ? { ...origin, width, height } : null,

@@ -1,11 +1,11 @@
 import { MULTIPART_FILE_FIELD } from '../../../../protocol/api/files';
 import type { FileStore } from '../../../ports/FileStore';
-import type { FileTransport, TransferRequest } from '../../common/cloud/HttpCloudStore';
+import type { FileTransport, HttpFileRequest } from '../../common/cloud/HttpCloudStore';
 import { requireBlob } from '../OpfsFileStore';
 
 /** Resolves with status 0 after a network failure. `fetch` cannot report an upload's progress. */
 function sendRequest(
-  { url, headers, signal, onProgress }: TransferRequest,
+  { url, headers, signal, onProgress }: HttpFileRequest,
   form?: FormData,
 ): Promise<{ status: number; content: Blob }> {
   signal.throwIfAborted();

@@ -1,5 +1,5 @@
 import { isRetryableError } from '../../../core/CloudError';
-import { HttpCloudStore, type TransferRequest } from './HttpCloudStore';
+import { HttpCloudStore, type HttpFileRequest } from './HttpCloudStore';
 import type { HttpResponse } from './httpResponse';
 
 const FILE = { path: 'documents/a.pdf', name: 'a.pdf', sha256: '' };
@@ -7,8 +7,8 @@ const NOT_FOUND_BODY = '{"code":"fileNotFound","message":""}';
 
 /** Without a `response`, transfers never settle. */
 function createCloudStore(response?: HttpResponse) {
-  const requests: TransferRequest[] = [];
-  function transferFile(request: TransferRequest): Promise<HttpResponse> {
+  const requests: HttpFileRequest[] = [];
+  function transferFile(request: HttpFileRequest): Promise<HttpResponse> {
     requests.push(request);
     return new Promise((resolve) => response && resolve(response));
   }

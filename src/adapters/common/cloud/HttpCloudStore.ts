@@ -17,7 +17,7 @@ import type { ProgressOptions } from '../../../ports/FileStore';
 import { checkStatus, NETWORK_FAILURE, parseResponse, type HttpResponse } from './httpResponse';
 import { runWithWatchdog } from './watchdog';
 
-export interface TransferRequest extends Required<ProgressOptions> {
+export interface HttpFileRequest extends Required<ProgressOptions> {
   url: string;
   headers: Record<string, string>;
   /** The `FileStore` path to read from or write to. */
@@ -26,9 +26,9 @@ export interface TransferRequest extends Required<ProgressOptions> {
 
 /** Moves files without holding them in memory. Resolves to `NETWORK_FAILURE` without a response. */
 export interface FileTransport {
-  uploadFile(request: TransferRequest): Promise<HttpResponse>;
+  uploadFile(request: HttpFileRequest): Promise<HttpResponse>;
   /** The response has a body only if the request failed. */
-  downloadFile(request: TransferRequest): Promise<HttpResponse>;
+  downloadFile(request: HttpFileRequest): Promise<HttpResponse>;
 }
 
 /** The client of the backend's HTTP API, which docs/http-api.md describes. */

@@ -2,7 +2,7 @@ import * as fs from '@dr.pogodin/react-native-fs';
 import { z } from 'zod';
 import { isStorageFullError } from '../../../core/errors';
 import type { FileStore } from '../../../ports/FileStore';
-import type { FileTransport, TransferRequest } from '../../common/cloud/HttpCloudStore';
+import type { FileTransport, HttpFileRequest } from '../../common/cloud/HttpCloudStore';
 import { NETWORK_FAILURE, type HttpResponse } from '../../common/cloud/httpResponse';
 import { STALL_TIMEOUT_MS } from '../../common/cloud/watchdog';
 import { convertToNativePath } from '../files/nativePaths';
@@ -23,7 +23,7 @@ function convertNativeError(error: unknown): HttpResponse {
   return NETWORK_FAILURE;
 }
 
-function startUpload({ url, headers, signal, onProgress }: TransferRequest, filepath: string) {
+function startUpload({ url, headers, signal, onProgress }: HttpFileRequest, filepath: string) {
   const { jobId, promise } = fs.uploadFiles({
     toUrl: url,
     // iOS would build a multipart body in memory.
@@ -39,7 +39,7 @@ function startUpload({ url, headers, signal, onProgress }: TransferRequest, file
   return promise;
 }
 
-function startDownload({ url, headers, signal, onProgress }: TransferRequest, toFile: string) {
+function startDownload({ url, headers, signal, onProgress }: HttpFileRequest, toFile: string) {
   return new Promise((resolve, reject) => {
     const { jobId, promise } = fs.downloadFile({
       fromUrl: url,
@@ -61,8 +61,8 @@ function startDownload({ url, headers, signal, onProgress }: TransferRequest, to
 
 export function createNativeTransport(fileStore: FileStore): FileTransport {
   async function runTransfer(
-    request: TransferRequest,
-    startTransfer: (request: TransferRequest, nativePath: string) => Promise<unknown>,
+    request: HttpFileRequest,
+    startTransfer: (request: HttpFileRequest, nativePath: string) => Promise<unknown>,
   ): Promise<HttpResponse> {
     const nativePath = convertToNativePath(await fileStore.getFileHandle(request.path));
     if (request.signal.aborted) return NETWORK_FAILURE;

@@ -12,7 +12,7 @@ interface PendingPageProps {
   children?: ReactNode;
 }
 
-/** Takes the place of a page that is loading, or that failed to load. */
+/** The placeholder for a page that is loading, or that failed to load. */
 export function PendingPage({ failure, children }: PendingPageProps) {
   if (!failure) return <LoadingState label="Opening the page" />;
   return (

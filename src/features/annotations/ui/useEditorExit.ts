@@ -1,7 +1,7 @@
-import { useEffect, useEffectEvent, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useState } from 'react';
 import { useAppNavigation } from '../../../runtime/routes';
 import { useDialogs } from '../../../ui/dialogs/DialogController';
+import { useHardwareBack } from '../../../ui/useHardwareBack';
 import type { EditingSession } from '../EditingSession';
 
 /** The two ways out of the editor. Android's Back button is Cancel. */
@@ -38,15 +38,8 @@ export function useEditorExit(session: EditingSession) {
     navigation.goBack();
   }
 
-  const handleBackPress = useEffectEvent(() => {
-    void confirmAndClose();
-    return true;
-  });
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
+  const onCancel = () => void confirmAndClose();
+  useHardwareBack(true, onCancel);
 
-  return { isSaving, onSave: saveAndClose, onCancel: () => void confirmAndClose() };
+  return { isSaving, onSave: saveAndClose, onCancel };
 }

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../../../../protocol/units';
 import {
   CloudDevice,
   createFolderLibrary,
@@ -199,7 +200,7 @@ describe('automatic backups', () => {
   it('report an unreachable server only after a day', async () => {
     await failBackup(new CloudError('unreachable'));
     expect(haveBackupsStopped(getSettings())).toBe(false);
-    jest.setSystemTime(Date.now() + 25 * 3_600_000);
+    jest.setSystemTime(Date.now() + 25 * HOUR_MS);
     expect(haveBackupsStopped(getSettings())).toBe(true);
   });
 

@@ -1,4 +1,5 @@
 import { createTaskQueue } from '../../../../protocol/taskQueue';
+import { DAY_MS } from '../../../../protocol/units';
 import { isRetryableError } from '../../../core/CloudError';
 import { describeError } from '../../../core/errors';
 import { createStore } from '../../../core/store';
@@ -13,7 +14,7 @@ import { createBackup } from './createBackup';
 import type { RecordUploader } from './RecordUploader';
 
 /** A day without a connection is normal, and not worth a warning. */
-const MAX_UNREPORTED_FAILURE_MS = 24 * 3_600_000;
+const MAX_UNREPORTED_FAILURE_MS = DAY_MS;
 
 export function haveBackupsStopped({ isAutomatic, failure }: BackupSettings): boolean {
   if (!isAutomatic || !failure) return false;

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../../../../protocol/units';
 import type { Unsubscribe } from '../../../core/emitter';
 import { DOCUMENTS } from '../../../storage/schemas/document';
 import { SET_LIST_PROGRESS } from '../../../storage/schemas/setList';
@@ -8,7 +9,7 @@ import type { BackupRunner } from './BackupRunner';
 
 export const EDIT_DELAY_MS = 10_000;
 /** Every page turn saves the reading position, which is not worth a backup of its own. */
-export const POSITION_DELAY_MS = 10 * 60_000;
+export const POSITION_DELAY_MS = 10 * MINUTE_MS;
 
 /**
  * Keeps automatic backups current. The first change starts the delay and later ones never extend

@@ -1,3 +1,4 @@
+import { MIB } from '../../../../protocol/units';
 import { createExternalFile } from '../../../../test/support/library/FakeEngine';
 import { MemoryFileStore } from '../../../../test/support/MemoryFileStore';
 import { guessBook, listBooks } from './indexBooks';
@@ -136,7 +137,7 @@ test.each([
   ['It is empty', ''],
   ['not a CSV or TSV file', 'PK\x03\x04\x14\0\0\0'],
   ['No row has both a title and a page number', 'Solar\nOleo'],
-  ['at most 5 MB', 'x'.repeat(5 * 1024 * 1024 + 1)],
+  ['at most 5 MB', 'x'.repeat(5 * MIB + 1)],
   ['at most 50,000 rows', 'Solar,1\n'.repeat(50_001)],
   ['100 columns', `Solar${',1'.repeat(100)}`],
 ])('refuses a file with the message "%s"', async (message, content) => {

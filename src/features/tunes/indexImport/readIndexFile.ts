@@ -1,3 +1,4 @@
+import { MIB } from '../../../../protocol/units';
 import { UserFacingError } from '../../../core/errors';
 import type { ExternalFile } from '../../../ports/fileExchange';
 import type { FileStore } from '../../../ports/FileStore';
@@ -5,7 +6,7 @@ import { createTemporaryPath } from '../../../storage/filePaths';
 import { discardFile } from '../../library/sweepStorage';
 import { parseIndexTable, type IndexRow } from './indexTable';
 
-const MAX_INDEX_SIZE_BYTES = 5 * 1024 * 1024;
+const MAX_INDEX_SIZE_BYTES = 5 * MIB;
 
 function checkIndexSize(sizeBytes: number): void {
   if (sizeBytes > MAX_INDEX_SIZE_BYTES) throw new UserFacingError('An index can be at most 5 MB.');

@@ -16,9 +16,9 @@ import { SPACING } from '../../../ui/theme';
 import { joinDetails } from '../../library/libraryEntries';
 import type { IndexLayout } from '../indexImport/indexLayout';
 import type { RejectedRow } from '../indexImport/indexTunes';
-import { formatPageRange } from '../pageRange';
 import { changeTunes } from '../tuneLists';
 import { IndexSettingsForm } from './IndexSettingsForm';
+import { TuneRow } from './TuneRow';
 import { useIndexSettings } from './useIndexSettings';
 
 interface IndexPreviewDialogProps {
@@ -38,12 +38,7 @@ function renderPreviewRow({ item }: { item: Tune | RejectedRow }) {
       />
     );
   }
-  const pages = (
-    <AppText variant="caption" color="textMuted">
-      {formatPageRange(item)}
-    </AppText>
-  );
-  return <ListRow title={item.title} titleVariant="itemTitle" accessory={pages} />;
+  return <TuneRow tune={item} />;
 }
 
 /** Shows how an index file was read, and imports its tunes when the user agrees. */

@@ -4,7 +4,6 @@ import { formatCount } from '../../../core/formatting';
 import type { DocumentRecord } from '../../../storage/schemas/document';
 import type { Tune } from '../../../storage/schemas/tuneList';
 import { AppText } from '../../../ui/AppText';
-import { ListRow } from '../../../ui/ListRow';
 import { SectionHeader } from '../../../ui/SectionHeader';
 import { Row } from '../../../ui/Stack';
 import { SPACING, useScreenPadding } from '../../../ui/theme';
@@ -12,8 +11,8 @@ import { SearchIndex } from '../../library/SearchIndex';
 import { MenuButton } from '../../library/ui/MenuButton';
 import { SearchField } from '../../library/ui/SearchField';
 import { useEntryActions } from '../../library/ui/useEntryActions';
-import { formatPageRange } from '../pageRange';
 import { getTuneKey } from '../tuneLists';
+import { TuneRow } from './TuneRow';
 
 interface TuneTableProps {
   document: DocumentRecord;
@@ -49,14 +48,8 @@ export function TuneTable({ document, tunes, buttons }: TuneTableProps) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal, paddingBottom: SPACING.xl }}
         renderItem={({ item: tune }) => (
-          <ListRow
-            title={tune.title}
-            titleVariant="itemTitle"
-            accessory={
-              <AppText variant="caption" color="textMuted">
-                {formatPageRange(tune)}
-              </AppText>
-            }
+          <TuneRow
+            tune={tune}
             trailing={
               <MenuButton
                 subject={tune.title}

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import type { PageInput } from '../../../../protocol/viewer/messages';
 import type { Direction } from '../../../../protocol/viewer/views';
@@ -16,6 +16,7 @@ import { getSettings } from '../../../storage/settings';
 import { useDialogs } from '../../../ui/dialogs/DialogController';
 import { Column } from '../../../ui/Stack';
 import { SPACING } from '../../../ui/theme';
+import { useHardwareBack } from '../../../ui/useHardwareBack';
 import { useStore } from '../../../ui/useStore';
 import { CameraIndicator } from '../../gestures/ui/CameraIndicator';
 import { CameraNotice } from '../../gestures/ui/CameraNotice';
@@ -64,14 +65,7 @@ export function WebBrowser({ client }: { client: WebPageClient }) {
     if (isFocused && hasPage) client.focus();
   }, [client, isFocused, hasPage]);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android' || !isFocused || !canGoBack) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      client.transport?.goBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [client, isFocused, canGoBack]);
+  useHardwareBack(isFocused && canGoBack, () => client.transport?.goBack());
 
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>

@@ -16,9 +16,9 @@ const IMAGE_PX_PER_EM = 128;
 const IMAGE_BOX_EM = { ascent: 1.4, height: 2, padding: 0.25 };
 
 /** `x` and `baselineY` are in ink units. */
-type PlacedLine = NoteLine & { x: number; fontSize: number; color: string };
+type PositionedLine = NoteLine & { x: number; fontSize: number; color: string };
 
-function withUtf16(
+function callWithUtf16(
   pdfium: Pdfium,
   text: string,
   byteOrder: 'littleEndian' | 'bigEndian',
@@ -37,7 +37,7 @@ function withUtf16(
 function createTextObject(pdfium: Pdfium, documentHandle: number, text: string): number {
   const object = pdfium.api.FPDFPageObj_NewTextObj(documentHandle, 'Helvetica', 1);
   const encodableText = text.replace(NON_WIN_ANSI_PATTERN, '?');
-  withUtf16(pdfium, `${encodableText}\0`, 'littleEndian', (pointer) =>
+  callWithUtf16(pdfium, `${encodableText}\0`, 'littleEndian', (pointer) =>
     pdfium.api.FPDFText_SetText(object, pointer),
   );
   return object;
@@ -54,7 +54,7 @@ function createSearchableText({ pdfium, handle }: PdfDocument, text: string): nu
   const object = createTextObject(pdfium, formDocument, text);
   api.FPDFTextObj_SetTextRenderMode(object, FPDF_TEXTRENDERMODE_INVISIBLE);
   const mark = api.FPDFPageObj_AddMark(object, 'Span');
-  withUtf16(pdfium, `\ufeff${text}`, 'bigEndian', (pointer, byteCount) =>
+  callWithUtf16(pdfium, `\ufeff${text}`, 'bigEndian', (pointer, byteCount) =>
     api.FPDFPageObjMark_SetBlobParam(formDocument, object, mark, 'ActualText', pointer, byteCount),
   );
   api.FPDFPage_InsertObject(formPage, object);
@@ -62,7 +62,7 @@ function createSearchableText({ pdfium, handle }: PdfDocument, text: string): nu
   return api.FPDF_NewFormObjectFromXObject(api.FPDF_NewXObjectFromPage(handle, formDocument, 0));
 }
 
-function rasterizeLine({ text, color }: PlacedLine): ImageData {
+function rasterizeLine({ text, color }: PositionedLine): ImageData {
   const canvas = new OffscreenCanvas(1, IMAGE_BOX_EM.height * IMAGE_PX_PER_EM);
   const context = canvas.getContext('2d', { willReadFrequently: true });
   if (!context) throw new Error('No 2d context for a note');
@@ -77,7 +77,7 @@ function rasterizeLine({ text, color }: PlacedLine): ImageData {
   return context.getImageData(0, 0, canvas.width, canvas.height);
 }
 
-function createImageObject({ pdfium, handle }: PdfDocument, line: PlacedLine): number {
+function createImageObject({ pdfium, handle }: PdfDocument, line: PositionedLine): number {
   const { api } = pdfium;
   const { data: pixels, width, height } = rasterizeLine(line);
   // RGBA to BGRA.

@@ -1,8 +1,9 @@
+import { MIB } from '../../../../protocol/units';
 import { ViewerError } from '../../../../protocol/viewer/ViewerError';
 import type { PdfDocument } from '../../../pdf/worker/PdfDocument';
 
 const FPDF_NO_INCREMENTAL = 2;
-const PART_SIZE_BYTES = 4 * 1024 * 1024;
+const PART_SIZE_BYTES = 4 * MIB;
 
 /**
  * Writes a copy of the document, with the same encryption. PDFium copies one object at a time, and

@@ -1,6 +1,7 @@
 import { listPinnedHashes, type BackupManifest, type BackupSummary } from '../protocol/api/backups';
-import { MIB, type CloudFile } from '../protocol/api/files';
+import { type CloudFile } from '../protocol/api/files';
 import { createTaskQueue } from '../protocol/taskQueue';
+import { MIB } from '../protocol/units';
 import type { FileHandle } from '../protocol/viewer/documents';
 import { selectExpiredBackupIds } from '../server/storage/retention';
 import { CloudError } from '../src/core/CloudError';
@@ -11,7 +12,7 @@ const DIRECTORY = 'cloud-stand-in';
 const INDEX_PATH = `${DIRECTORY}/index.json`;
 const QUOTA_BYTES = 10_240 * MIB;
 
-interface FolderIndex {
+interface DirectoryIndex {
   lastIdNumber: number;
   sizesByHash: Record<string, number>;
   files: CloudFile[];
@@ -23,24 +24,24 @@ function formatFixedUuid(idNumber: number): string {
   return `00000000-0000-4000-8000-${String(idNumber).padStart(12, '0')}`;
 }
 
-export const FOLDER_LIBRARY_ID = formatFixedUuid(0);
+export const DIRECTORY_LIBRARY_ID = formatFixedUuid(0);
 
-/** Stands in for the backend during development, with a folder in the app's own storage. */
-export class FolderCloudStore implements CloudStore {
+/** Stands in for the backend during development, with a directory in the app's own storage. */
+export class DirectoryCloudStore implements CloudStore {
   readonly description =
     'Development stand-in: files go to a folder on this device. This is not a backup.';
   private readonly enqueueTask = createTaskQueue();
 
-  /** Tests pass a `folderStore`, to share one folder between the storage of several devices. */
+  /** Tests pass a `remoteStore`, to share one directory between the storage of several devices. */
   constructor(
     private readonly fileStore: FileStore,
-    private readonly folderStore = fileStore,
+    private readonly remoteStore = fileStore,
   ) {}
 
   async getLibrary() {
     const sizes = Object.values((await this.readIndex()).sizesByHash);
     const usedBytes = sizes.reduce((sum, size) => sum + size, 0);
-    return { id: FOLDER_LIBRARY_ID, usedBytes, quotaBytes: QUOTA_BYTES };
+    return { id: DIRECTORY_LIBRARY_ID, usedBytes, quotaBytes: QUOTA_BYTES };
   }
 
   upload({ name, ...content }: LocalContent & { name: string }, options?: ProgressOptions) {
@@ -82,7 +83,7 @@ export class FolderCloudStore implements CloudStore {
 
   async downloadBlob(sha256: string, targetPath: string, options?: ProgressOptions) {
     if (!(sha256 in (await this.readIndex()).sizesByHash)) throw new CloudError('fileNotFound');
-    const source = await this.folderStore.getFileHandle(`${DIRECTORY}/${sha256}`);
+    const source = await this.remoteStore.getFileHandle(`${DIRECTORY}/${sha256}`);
     await copyFile(source, this.fileStore, targetPath, options);
   }
 
@@ -126,50 +127,50 @@ export class FolderCloudStore implements CloudStore {
   }
 
   /** Resolves to the blob's size. */
-  private async storeBlob(index: FolderIndex, content: LocalContent, options?: ProgressOptions) {
+  private async storeBlob(index: DirectoryIndex, content: LocalContent, options?: ProgressOptions) {
     const { path, sha256 } = content;
     if ((await this.fileStore.hashFile(path)) !== sha256) throw new CloudError('checksumMismatch');
     const source = await this.fileStore.getFileHandle(path);
-    await copyFile(source, this.folderStore, `${DIRECTORY}/${sha256}`, options);
+    await copyFile(source, this.remoteStore, `${DIRECTORY}/${sha256}`, options);
     const sizeBytes = (await this.fileStore.getFileSize(path)) ?? 0;
     index.sizesByHash[sha256] = sizeBytes;
     return sizeBytes;
   }
 
-  private deleteBackup(index: FolderIndex, id: string) {
+  private deleteBackup(index: DirectoryIndex, id: string) {
     const pinnedHashes = listPinnedHashes(getManifest(index, id));
     index.backups = index.backups.filter((backup) => backup.id !== id);
     return this.deleteUnreferencedBlobs(index, pinnedHashes);
   }
 
-  private async deleteUnreferencedBlobs(index: FolderIndex, hashes: string[]) {
+  private async deleteUnreferencedBlobs(index: DirectoryIndex, hashes: string[]) {
     const deletedHashes = new Set(hashes);
     for (const file of index.files) deletedHashes.delete(file.sha256);
     for (const { manifest } of index.backups) {
       for (const hash of listPinnedHashes(manifest)) deletedHashes.delete(hash);
     }
-    for (const hash of deletedHashes) await this.folderStore.deleteFile(`${DIRECTORY}/${hash}`);
+    for (const hash of deletedHashes) await this.remoteStore.deleteFile(`${DIRECTORY}/${hash}`);
     index.sizesByHash = Object.fromEntries(
       Object.entries(index.sizesByHash).filter(([hash]) => !deletedHashes.has(hash)),
     );
   }
 
-  private async loadIndex(): Promise<FolderIndex> {
-    const sizeBytes = await this.folderStore.getFileSize(INDEX_PATH);
+  private async loadIndex(): Promise<DirectoryIndex> {
+    const sizeBytes = await this.remoteStore.getFileSize(INDEX_PATH);
     if (!sizeBytes) return { lastIdNumber: 0, sizesByHash: {}, files: [], backups: [] };
-    const bytes = await this.folderStore.readFileHeader(INDEX_PATH, sizeBytes);
-    return JSON.parse(new TextDecoder().decode(bytes)) as FolderIndex;
+    const bytes = await this.remoteStore.readFileHeader(INDEX_PATH, sizeBytes);
+    return JSON.parse(new TextDecoder().decode(bytes)) as DirectoryIndex;
   }
 
-  private readIndex(): Promise<FolderIndex> {
+  private readIndex(): Promise<DirectoryIndex> {
     return this.enqueueTask(() => this.loadIndex());
   }
 
-  private updateIndex<Result>(update: (index: FolderIndex) => Promise<Result>): Promise<Result> {
+  private updateIndex<Result>(update: (index: DirectoryIndex) => Promise<Result>): Promise<Result> {
     return this.enqueueTask(async () => {
       const index = await this.loadIndex();
       const result = await update(index);
-      await this.folderStore.writeFile(INDEX_PATH, new TextEncoder().encode(JSON.stringify(index)));
+      await this.remoteStore.writeFile(INDEX_PATH, new TextEncoder().encode(JSON.stringify(index)));
       return result;
     });
   }
@@ -188,18 +189,18 @@ async function copyFile(
   }
 }
 
-function createIdentity(index: FolderIndex) {
+function createIdentity(index: DirectoryIndex) {
   index.lastIdNumber += 1;
   return { id: formatFixedUuid(index.lastIdNumber), createdAt: new Date().toISOString() };
 }
 
-function getFile(index: FolderIndex, id: string): CloudFile {
+function getFile(index: DirectoryIndex, id: string): CloudFile {
   const file = index.files.find((candidate) => candidate.id === id);
   if (!file) throw new CloudError('fileNotFound');
   return file;
 }
 
-function getManifest(index: FolderIndex, id: string): BackupManifest {
+function getManifest(index: DirectoryIndex, id: string): BackupManifest {
   const backup = index.backups.find((candidate) => candidate.id === id);
   if (!backup) throw new CloudError('backupNotFound');
   return backup.manifest;
