@@ -41,6 +41,7 @@ function getGestures(script: ReadingScript, changes?: Partial<GestureSettings>) 
 test.each<[string, Partial<Face>]>([
   ['in which the open eye narrows', RIGHT_WINK],
   ['of the eyelid alone', { rightEyeOpening: 0.3, eyeBrightnessBalance: -0.1 }],
+  ['that is firm and hides a dark eye', { ...RIGHT_WINK, eyeBrightnessBalance: -0.5 }],
   ['from a tracker without pixels', { ...RIGHT_WINK, eyeBrightnessBalance: undefined }],
 ])('a wink %s turns', (_, changes) => {
   expect(
@@ -126,6 +127,17 @@ test('a tilt that turns for a still player is ignored while they sway', () => {
   ]);
   expect(getGestures([[{}, 3000], ...tilt], HEAD_TILTS)).toEqual(['headTiltRight']);
   expect(getGestures([...sway, ...tilt], HEAD_TILTS)).toEqual([]);
+});
+
+test('during speech, only a firm wink turns', () => {
+  const slightWink: ReadingScript = [[{ rightEyeOpening: 0.5 }, 400]];
+  const speech = Array.from({ length: 10 }, (_, index): ReadingScript[0] => [
+    { mouthOpening: 0.3 * (index % 2) },
+    300,
+  ]);
+  expect(getGestures([[{}, 3000], ...slightWink])).toEqual(['rightWink']);
+  expect(getGestures([...speech, ...slightWink])).toEqual([]);
+  expect(getGestures([...speech, [RIGHT_WINK, 400]])).toEqual(['rightWink']);
 });
 
 test('the mouth and the brows are measured from their own rest', () => {

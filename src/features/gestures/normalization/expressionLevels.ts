@@ -6,6 +6,8 @@ import { applyRamp, type Ramp } from './ramp';
 const FULL_TILT_DEG = 24;
 /** A tilt must exceed this multiple of the head's swaying. */
 const SWAY_WEIGHT = 2;
+/** Someone who tilts their head to turn the page is looking at it. */
+const TILT_EYE_TRUST: Ramp = [0.5, 0.9];
 
 /** Brows rise by themselves when the eyelids are lowered, and when the head nods or turns. */
 const BROW_EYE_TRUST: Ramp = [0.6, 1];
@@ -20,6 +22,11 @@ const MOUTH_EYE_TRUST: Ramp = [0.35, 0.55];
 function getSidedLevel(value: number, rest: number, noise = 0): number {
   const side = Math.sign(value - rest);
   return side * clampNumber(Math.min(side * (value - rest), 2 * side * value) - noise, 0, 1);
+}
+
+function getMeanEyeOpening(observation: Observation): number {
+  const { leftEyeOpening, rightEyeOpening } = observation.face;
+  return (leftEyeOpening + rightEyeOpening) / 2 / getOpenEyeSize(observation);
 }
 
 function getMouthOffsetLevel(observation: Observation): number {
@@ -37,9 +44,8 @@ function getMouthOffsetLevel(observation: Observation): number {
 
 function getBrowLevel(observation: Observation): number {
   const { face, rest } = observation;
-  const eyeOpening = (face.leftEyeOpening + face.rightEyeOpening) / 2;
   const trust =
-    applyRamp(eyeOpening / getOpenEyeSize(observation), BROW_EYE_TRUST) *
+    applyRamp(getMeanEyeOpening(observation), BROW_EYE_TRUST) *
     applyRamp(getTurnDeg(observation), BROW_TURN_TRUST);
   return applyRamp((face.browRaise - rest.browRaise) * trust, [0, getSpeechFactor(observation)]);
 }
@@ -48,7 +54,8 @@ function getTiltLevel(observation: Observation): number {
   const { face, rest, activity } = observation;
   const fullTiltDeg = FULL_TILT_DEG * getSpeechFactor(observation);
   const sway = (SWAY_WEIGHT * activity.rollDeg) / fullTiltDeg;
-  return getSidedLevel(face.rollDeg / fullTiltDeg, rest.rollDeg / fullTiltDeg, sway);
+  const level = getSidedLevel(face.rollDeg / fullTiltDeg, rest.rollDeg / fullTiltDeg, sway);
+  return level * applyRamp(getMeanEyeOpening(observation), TILT_EYE_TRUST);
 }
 
 export function getExpressionLevels(
