@@ -24,7 +24,8 @@ export function renameDocument(
   documentId: string,
   title: string,
 ): Promise<void> {
-  return database.updateRecord(DOCUMENTS, documentId, () => ({ title }));
+  const renamedAt = new Date().toISOString();
+  return database.updateRecord(DOCUMENTS, documentId, () => ({ title, renamedAt }));
 }
 
 /** Writes the tombstones of the document and all its records in one batch, then removes its file. */

@@ -28,7 +28,7 @@ const displaySettingsSchema = recordSchema.extend({
   /** One playing order for each piece in the document. Their page ranges do not overlap. */
   playingOrders: z.array(z.array(playingStepSchema).min(1)),
 });
-type DisplaySettingsRecord = z.infer<typeof displaySettingsSchema>;
+export type DisplaySettingsRecord = z.infer<typeof displaySettingsSchema>;
 export type DisplaySettings = SettingsValues<DisplaySettingsRecord>;
 
 /** The ID is the document's. */

@@ -31,6 +31,8 @@ export function normalizeTitle(text: string): string {
 
 const documentSchema = recordSchema.extend({
   title: documentTitleSchema,
+  /** Every page turn changes `updatedAt`, so a restore compares titles by this instead. */
+  renamedAt: timestampSchema.optional(),
   type: z.enum(['pdf', 'epub', 'web']),
   /** A `FileStore` path. `null` for a webpage, and for a file that is only in the cloud. */
   localPath: z.string().nullable(),

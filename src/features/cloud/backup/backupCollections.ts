@@ -11,6 +11,7 @@ import { TUNE_LISTS } from '../../../storage/schemas/tuneList';
 import { NO_CLOUD_COPY } from '../cloudCopies';
 import {
   mergeAnnotations,
+  mergeDisplaySettings,
   mergeDocuments,
   mergeTuneLists,
   type Conflict,
@@ -90,7 +91,10 @@ export const BACKUP_COLLECTIONS = [
     recordsPerPart: LARGE_RECORDS_PER_PART,
     resolveConflict: mergeTuneLists,
   }),
-  defineCollection(DISPLAY_SETTINGS, KEYED_BY_DOCUMENT),
+  defineCollection(DISPLAY_SETTINGS, {
+    ...KEYED_BY_DOCUMENT,
+    resolveConflict: mergeDisplaySettings,
+  }),
   defineCollection(SET_LISTS),
   defineCollection(SET_LIST_ITEMS, {
     getParentIds: ({ setListId, documentId }) => [setListId, documentId],

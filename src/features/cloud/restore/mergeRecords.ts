@@ -48,7 +48,9 @@ function mergeRecord(merge: Merge, batch: WriteBatch, backupRecord: StoredRecord
   let record = { ...backupRecord, ...rules.translateIds?.(backupRecord, getLocalId) };
   const local = database.getCollection(rules.definition).getRecord(record.id);
   if (local) {
-    const conflict = { local, restored: record, keepsBothSides: includesDeleted || !isOwnBackup };
+    // Under another ID the document was imported again, so its records started from nothing.
+    const isDescendant = isOwnBackup && record.id === backupRecord.id;
+    const conflict = { local, restored: record, keepsBothSides: includesDeleted || !isDescendant };
     record = rules.resolveConflict?.(conflict) ?? selectNewer(conflict);
   } else if (wasDeletedLater(database, rules.definition, record)) {
     // A document or set list that returns brings back the records that were deleted with it.
@@ -56,7 +58,8 @@ function mergeRecord(merge: Merge, batch: WriteBatch, backupRecord: StoredRecord
     record = { ...record, updatedAt: batch.timestamp };
   }
 
-  record = { ...record, ...rules.getDeviceFields?.(local) };
+  // Parsing puts the keys in the schema's order, which the comparison below depends on.
+  record = rules.definition.schema.parse({ ...record, ...rules.getDeviceFields?.(local) });
   if (local && JSON.stringify(record) === JSON.stringify(local)) return false;
   batch.putRecord(rules.definition, record, record.updatedAt);
   return true;

@@ -11,7 +11,8 @@ import { GESTURE_SETTINGS } from '../../../storage/schemas/gestureSettings';
 import { SET_LIST_ITEMS, SET_LISTS } from '../../../storage/schemas/setList';
 import { TUNE_LISTS } from '../../../storage/schemas/tuneList';
 import { updateSettings } from '../../../storage/settings';
-import { deleteDocument } from '../../library/documentChanges';
+import { deleteDocument, renameDocument } from '../../library/documentChanges';
+import { createStep } from '../../reader/playingOrder';
 import { BACKUP_COLLECTIONS } from '../backup/backupCollections';
 
 const [BLACK, RED, BLUE] = ['#000000', '#ff0000', '#0000ff'];
@@ -150,17 +151,38 @@ describe('on a device that has restored before', () => {
   beforeEach(restoreTabletOnPhone);
 
   it('takes a newer edit from the backup', async () => {
-    await tablet.putRecord(DOCUMENTS, { ...score, title: 'Newer' });
+    await renameDocument(tablet.storage.database, score.id, 'Newer');
     await restoreTabletOnPhone();
     expect(listTitles(phone)).toEqual(['Newer']);
   });
 
   it('keeps a newer local edit', async () => {
-    await tablet.putRecord(DOCUMENTS, { ...score, title: 'Older' });
+    await renameDocument(tablet.storage.database, score.id, 'Older');
     advanceClock();
-    await phone.putRecord(DOCUMENTS, { ...score, title: 'Newer' });
+    await renameDocument(phone.storage.database, score.id, 'Newer');
     await restoreTabletOnPhone();
     expect(listTitles(phone)).toEqual(['Newer']);
+  });
+
+  it('keeps a rename when the other device has only read the document since', async () => {
+    await renameDocument(phone.storage.database, score.id, 'Renamed');
+    advanceClock();
+    await tablet.putRecord(DOCUMENTS, {
+      ...score,
+      lastPage: 3,
+      lastOpenedAt: new Date().toISOString(),
+    });
+    await restoreTabletOnPhone();
+    expect(phone.getRecords(DOCUMENTS)).toMatchObject([{ title: 'Renamed', lastPage: 3 }]);
+  });
+
+  it('keeps a playing order when the other device has changed the theme since', async () => {
+    const playingOrders = [[0, 1, 0].map(createStep)];
+    await updateSettings(phone.storage.database, DISPLAY_SETTINGS, { playingOrders }, score.id);
+    advanceClock();
+    await updateSettings(tablet.storage.database, DISPLAY_SETTINGS, { theme: 'dark' }, score.id);
+    await restoreTabletOnPhone();
+    expect(phone.getRecords(DISPLAY_SETTINGS)).toMatchObject([{ playingOrders, theme: 'dark' }]);
   });
 
   it('keeps both sides of conflicting ink, once', async () => {
@@ -230,4 +252,12 @@ it("does not bring back replaced ink from the device's own backup", async () => 
   await tablet.saveInk(score.id, [RED]);
   await tablet.restoreBackup(backupId);
   expect(listInkColors(tablet)).toEqual([RED]);
+});
+
+it('keeps the ink of its own backup and of a file that was deleted and imported again', async () => {
+  const backupId = await tablet.createBackup();
+  await deleteScore(tablet);
+  await tablet.saveInk((await tablet.addDocument('Sonata')).id, [RED]);
+  await tablet.restoreBackup(backupId);
+  expect(listInkColors(tablet).sort()).toEqual([BLACK, RED]);
 });
