@@ -7,6 +7,9 @@ import { createBitmapCanvas, encodeCanvas, releaseCanvas } from './canvas';
 import { createWholePageRegion, type PageRegion } from './pageRegion';
 import type { PdfWorkerClient } from './PdfWorkerClient';
 
+/** PDFium draws no line thinner than a pixel, so a smaller rendering would blacken the staves. */
+const MIN_RENDER_SIZE_PX = 1200;
+
 /** The main thread's proxy of a PDF in the worker. It caches what is known about each page. */
 export class PdfFile {
   private readonly pageSizes = new Map<number, Size>();
@@ -52,8 +55,21 @@ export class PdfFile {
   }
 
   async renderPageImage(pageIndex: number, maxSizePx: number): Promise<PageImage> {
-    const region = createWholePageRegion(pageIndex, await this.getPageSize(pageIndex), maxSizePx);
-    const canvas = await this.renderRegion(region, 'light');
+    const size = await this.getPageSize(pageIndex);
+    const region = createWholePageRegion(pageIndex, size, Math.max(maxSizePx, MIN_RENDER_SIZE_PX));
+    const bitmap = await this.worker.runOperation(this.source, 'renderRegion', {
+      region,
+      theme: 'light',
+    });
+    const { width, height } = createWholePageRegion(pageIndex, size, maxSizePx).pageSize;
+    const canvas = createBitmapCanvas(
+      await createImageBitmap(bitmap, {
+        resizeWidth: width,
+        resizeHeight: height,
+        resizeQuality: 'high',
+      }),
+    );
+    bitmap.close();
     const image = {
       dataUri: await encodeCanvas(canvas),
       widthPx: canvas.width,
