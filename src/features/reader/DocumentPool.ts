@@ -5,12 +5,12 @@ import type { Database } from '../../storage/Database';
 import { DOCUMENTS } from '../../storage/schemas/document';
 import { sendSavedInk } from '../annotations/sendSavedInk';
 
-export type OpenFailure = 'notDownloaded' | 'fileMissing' | 'passwordRequired' | 'unreadable';
+export type OpenFailure = 'notOnDevice' | 'passwordRequired' | 'unreadable';
 
 export interface PoolDependencies {
   database: Database;
   viewer: ViewerClient;
-  fileStore: Pick<FileStore, 'getFileHandle'>;
+  fileStore: Pick<FileStore, 'getFileHandle' | 'getFileSize'>;
 }
 
 interface PoolEntry {
@@ -47,13 +47,16 @@ export class DocumentPool {
     return failure;
   }
 
+  closeDocument(documentId: string): void {
+    void this.entries.get(documentId)?.result.then((failure) => {
+      if (!failure) this.dependencies.viewer.postCommand('closeDocument', { documentId });
+    });
+    this.entries.delete(documentId);
+  }
+
   closeOtherDocuments(retainedIds: string[]): void {
-    for (const [documentId, { result }] of this.entries) {
-      if (retainedIds.includes(documentId)) continue;
-      this.entries.delete(documentId);
-      void result.then((failure) => {
-        if (!failure) this.dependencies.viewer.postCommand('closeDocument', { documentId });
-      });
+    for (const documentId of this.entries.keys()) {
+      if (!retainedIds.includes(documentId)) this.closeDocument(documentId);
     }
   }
 
@@ -62,13 +65,26 @@ export class DocumentPool {
     this.entries.clear();
   }
 
+  /** Records that a file has vanished, so that every screen offers its cloud copy. */
+  private async diagnoseFailure(documentId: string, localPath: string): Promise<OpenFailure> {
+    const { database, fileStore } = this.dependencies;
+    try {
+      if ((await fileStore.getFileSize(localPath)) !== null) return 'unreadable';
+      await database.updateRecord(DOCUMENTS, documentId, () => ({ localPath: null }));
+      return 'notOnDevice';
+    } catch {
+      return 'unreadable';
+    }
+  }
+
   private async loadDocument(documentId: string): Promise<OpenFailure | null> {
     const { database, viewer, fileStore } = this.dependencies;
     const document = database.getCollection(DOCUMENTS).getRecord(documentId);
-    if (!document || document.type === 'web') return 'fileMissing';
-    if (!document.localPath) return 'notDownloaded';
-    const file = await fileStore.getFileHandle(document.localPath).catch(() => null);
-    if (!file) return 'fileMissing';
+    if (!document || document.type === 'web') return 'unreadable';
+    const { localPath } = document;
+    if (!localPath) return 'notOnDevice';
+    const file = await fileStore.getFileHandle(localPath).catch(() => null);
+    if (!file) return this.diagnoseFailure(documentId, localPath);
 
     const password = this.passwords.get(documentId) ?? null;
     const [opening, inkTransfer] = await Promise.allSettled([
@@ -77,7 +93,7 @@ export class DocumentPool {
     ]);
     if (opening.status === 'rejected') {
       if (hasViewerErrorCode(opening.reason, 'passwordRequired')) return 'passwordRequired';
-      return hasViewerErrorCode(opening.reason, 'fileUnreadable') ? 'fileMissing' : 'unreadable';
+      return this.diagnoseFailure(documentId, localPath);
     }
     if (inkTransfer.status === 'fulfilled') return null;
     // A score without its markings would mislead the player.

@@ -11,6 +11,7 @@ import { createStep } from './playingOrder';
 import { planDocument, planSetList, type ReadingPlan } from './readingItem';
 import { ReadingSession } from './ReadingSession';
 
+const VANISHED_FILE_ID = 'f';
 const DAL_SEGNO = { playingOrders: [[0, 1, 0, 1, 2, 3, 1, 4].map(createStep)] };
 
 let store: MemoryKeyValueStore;
@@ -49,7 +50,10 @@ async function startSession(plan: ReadingPlan | null): Promise<ReadingSession> {
   const session = new ReadingSession(plan, {
     database,
     viewer: viewer.client,
-    fileStore: { getFileHandle: (path) => Promise.resolve(path) },
+    fileStore: {
+      getFileHandle: (path) => Promise.resolve(path),
+      getFileSize: (path) => Promise.resolve(path === VANISHED_FILE_ID ? null : 1),
+    },
     getEnvironment: () => ({
       isLandscape,
       isDarkMode: false,
@@ -153,6 +157,12 @@ describe('a document', () => {
       openCount: 1,
       lastPage: 3,
     });
+  });
+
+  test('whose file has vanished is no longer recorded as being on the device', async () => {
+    viewer.damagedNames.add(VANISHED_FILE_ID);
+    await startSession(planDocument(database, VANISHED_FILE_ID));
+    expect(database.getCollection(DOCUMENTS).getRecord(VANISHED_FILE_ID)?.localPath).toBeNull();
   });
 
   test('can be read past a damaged page', async () => {

@@ -27,6 +27,19 @@ interface SessionDependencies extends PoolDependencies {
 /** A page that kills the viewer each time must not be loaded in an endless loop. */
 const MAX_OPERATION_ATTEMPTS = 2;
 
+/** A damaged page becomes a card, so that the pages after it stay reachable. */
+const PAGE_FAILURE = { kind: 'failure', failure: 'pageUnreadable' } as const;
+
+/** Turns any failure into `null`, except a killed viewer, which `runOperation` recovers from. */
+function rethrowTermination(error: unknown): null {
+  if (hasViewerErrorCode(error, 'terminated')) throw error;
+  return null;
+}
+
+function getTargetPosition(target: ItemTarget): ReadingPosition | null {
+  return typeof target === 'string' ? null : target;
+}
+
 /**
  * Owns the reading position. Every turn, from a gesture, a tap, a swipe or a pedal, goes through
  * `turnPage`. Operations run in order and none is dropped.
@@ -88,7 +101,8 @@ export class ReadingSession {
       const didMove =
         (await this.turnContent({ direction, scrollStepPct })) ||
         (await this.leaveContent(direction));
-      if (!didMove && direction === 'forward') this.progress.markSetFinished();
+      if (!didMove && direction === 'forward' && this.isOnLastItem())
+        this.progress.markSetFinished();
       this.turns.emit({ direction, didMove });
     });
   }
@@ -107,13 +121,16 @@ export class ReadingSession {
   }
 
   close(): void {
-    const state = this.state.getState();
-    if (state.itemIndex === this.plan.items.length - 1 && isAtLastPdfView(state))
+    if (this.isOnLastItem() && isAtLastPdfView(this.state.getState()))
       this.progress.markSetFinished();
     this.isClosed = true;
     this.unsubscribeFromRestarts();
     this.viewer.postCommand('hideView', {});
     this.documents.closeOtherDocuments([]);
+  }
+
+  private isOnLastItem(): boolean {
+    return this.state.getState().itemIndex === this.plan.items.length - 1;
   }
 
   private getItem(itemIndex: number): ReadingItem {
@@ -154,23 +171,24 @@ export class ReadingSession {
       return (await (await content.getSurface())?.turnPage(step)) ?? false;
     if (content.kind !== 'view' || !cursor) return false;
 
-    const adjacent = this.sequence.findAdjacentCursor(itemIndex, cursor, step.direction);
-    try {
-      const result = await this.viewer.sendCommand('turnView', {
-        ...step,
-        adjacentView: adjacent?.view ?? null,
-      });
-      if (result.outcome === 'atEdge') return false;
-      if (result.outcome === 'showedAdjacentView' && adjacent) {
-        this.commitView(adjacent, result.offset);
-        if (step.direction === 'forward') this.flashLandingMarks(adjacent);
-      } else {
-        this.updateOffset(result.offset);
-      }
-    } catch (error) {
-      this.commitPageFailure(cursor.view.kind === 'text' ? cursor : (adjacent ?? cursor), error);
+    return this.turnView(step, this.sequence.findAdjacentCursor(itemIndex, cursor, step.direction));
+  }
+
+  private async turnView(step: TurnStep, adjacent: Cursor | null): Promise<boolean> {
+    const result = await this.viewer
+      .sendCommand('turnView', { ...step, adjacentView: adjacent?.view ?? null })
+      .catch(rethrowTermination);
+    if (!result) {
+      // If the adjacent view failed, this finds the edge, and `leaveContent` then shows its card.
+      if (adjacent) return this.turnView(step, null);
+      this.commitState({ ...this.state.getState(), content: PAGE_FAILURE });
+    } else if (result.outcome === 'movedWithinView') {
+      this.updateOffset(result.offset);
+    } else if (result.outcome === 'showedAdjacentView' && adjacent) {
+      this.commitView(adjacent, result.offset);
+      if (step.direction === 'forward') this.flashLandingMarks(adjacent);
     }
-    return true;
+    return result?.outcome !== 'atEdge';
   }
 
   /** Moves on from content that has no more to show. Resolves to `false` at either end of the plan. */
@@ -202,7 +220,7 @@ export class ReadingSession {
     const failure = await this.documents.openDocument(documentId);
     const cursor = this.sequence.findCursor(itemIndex, target);
     if (cursor) return this.showCursor(cursor, target);
-    const position = typeof target === 'string' ? null : target;
+    const position = getTargetPosition(target);
     this.commitState({
       itemIndex,
       content: { kind: 'failure', failure: failure ?? 'unreadable' },
@@ -212,32 +230,22 @@ export class ReadingSession {
   }
 
   private async showCursor(cursor: Cursor, target: ItemTarget): Promise<void> {
-    try {
-      const entry = getViewEntry(cursor, target);
-      this.commitView(
-        cursor,
-        await this.viewer.sendCommand('showView', { view: cursor.view, entry }),
-      );
-    } catch (error) {
-      this.commitPageFailure(cursor, error);
+    const params = { view: cursor.view, entry: getViewEntry(cursor, target) };
+    const offset = await this.viewer.sendCommand('showView', params).catch(rethrowTermination);
+    if (offset) {
+      this.commitView(cursor, offset);
+      return;
     }
+    const position =
+      cursor.view.kind === 'text'
+        ? getTargetPosition(target)
+        : getReadingPosition(cursor, { kind: 'scroll', scrollY: 0 });
+    this.commitState({ itemIndex: cursor.itemIndex, content: PAGE_FAILURE, cursor, position });
   }
 
   private commitView(cursor: Cursor, offset: ViewOffset): void {
     const position = getReadingPosition(cursor, offset);
     this.commitState({ itemIndex: cursor.itemIndex, content: { kind: 'view' }, cursor, position });
-  }
-
-  /** A damaged page becomes a card, so that the pages after it stay reachable. */
-  private commitPageFailure(cursor: Cursor, error: unknown): void {
-    if (hasViewerErrorCode(error, 'terminated')) throw error;
-    const position = getReadingPosition(cursor, { kind: 'scroll', scrollY: 0 });
-    this.commitState({
-      itemIndex: cursor.itemIndex,
-      content: { kind: 'failure', failure: 'pageUnreadable' },
-      cursor,
-      position,
-    });
   }
 
   private commitState(state: Omit<ReadingState, 'item'>): void {

@@ -26,6 +26,14 @@ export class RecentPagePreloader {
   constructor(private readonly dependencies: PoolDependencies) {
     this.documents = new DocumentPool(dependencies);
     dependencies.viewer.subscribeToRestarts(() => this.documents.forgetDocuments());
+    // A restore or a download can put another file, with other ink, under the same ID.
+    dependencies.database.subscribeToCommits((writes) => {
+      const documents = dependencies.database.getCollection(DOCUMENTS);
+      for (const { definition, id } of writes) {
+        if (definition === DOCUMENTS && !documents.getRecord(id)?.localPath)
+          this.documents.closeDocument(id);
+      }
+    });
   }
 
   async preloadPages(environment: ReadingEnvironment, signal: AbortSignal): Promise<void> {

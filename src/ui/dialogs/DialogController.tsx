@@ -34,6 +34,8 @@ export interface Toast {
 export class DialogController {
   readonly openDialogs = createStore<readonly OpenDialog[]>([]);
   readonly toast = createStore<Toast | null>(null);
+  /** Set while a dialog that the user has not asked for would cover the music and block turns. */
+  readonly isUninterruptible = createStore(false);
   private pendingResolutions: (() => void)[] = [];
   private nextDialogId = 1;
 
@@ -57,6 +59,17 @@ export class DialogController {
   /** Called by the `DialogHost` when closed dialogs have left the screen. */
   resolveClosedDialogs(): void {
     for (const resolve of this.pendingResolutions.splice(0)) resolve();
+  }
+
+  /** Background work awaits this before it opens a dialog. */
+  waitUntilInterruptible(): Promise<void> {
+    if (!this.isUninterruptible.getState()) return Promise.resolve();
+    return new Promise((resolve) => {
+      const unsubscribe = this.isUninterruptible.subscribe(() => {
+        unsubscribe();
+        resolve();
+      });
+    });
   }
 
   async askForConfirmation(options: ConfirmationOptions): Promise<boolean> {

@@ -55,8 +55,7 @@ export class PdfDocument {
       throw new ViewerError('corruptFile', 'An object follows the last startxref');
     }
     const pageCount = this.pdfium.api.FPDF_GetPageCount(this.handle);
-    // A truncated file can still declare all of its pages.
-    this.getPageSize(pageCount - 1);
+    if (pageCount === 0) throw new ViewerError('corruptFile', 'The document has no pages');
     return pageCount;
   }
 

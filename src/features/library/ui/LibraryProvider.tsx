@@ -16,7 +16,9 @@ function createLibrary(
   const dependencies = { database, viewer, fileStore, cacheStore };
   return {
     importQueue: new ImportQueue(dependencies, (fileName, tryPassword) =>
-      promptForPassword(dialogs, fileName, tryPassword),
+      dialogs
+        .waitUntilInterruptible()
+        .then(() => promptForPassword(dialogs, fileName, tryPassword)),
     ),
     incomingResults: createEmitter(),
     search: new LibrarySearch(database),

@@ -17,10 +17,11 @@ const FAILURE_TEXTS: Record<
   DisplayFailure,
   { icon: LucideIcon; title: string; explanation: string; actionLabel: string }
 > = {
-  notDownloaded: {
+  notOnDevice: {
     icon: CloudDownload,
     title: 'This file is not on this device',
-    explanation: 'has to be downloaded from the cloud, or imported again.',
+    explanation:
+      'has to be downloaded from the cloud, or imported again. Your markings will return with it.',
     actionLabel: 'Download',
   },
   passwordRequired: {
@@ -28,13 +29,6 @@ const FAILURE_TEXTS: Record<
     title: 'This file needs its password',
     explanation: 'is protected.',
     actionLabel: 'Enter password',
-  },
-  fileMissing: {
-    icon: FileX,
-    title: 'This file could not be opened',
-    explanation:
-      'is missing from this device. Import it again and your markings will return with it.',
-    actionLabel: 'Try again',
   },
   unreadable: {
     icon: FileX,
@@ -68,7 +62,7 @@ export function FailureCard({
   async function recoverDocument(record: DocumentRecord): Promise<void> {
     setIsRecovering(true);
     try {
-      if (failure === 'notDownloaded') await cloud.downloadDocument(record);
+      if (failure === 'notOnDevice') await cloud.downloadDocument(record);
       if (failure === 'passwordRequired') await askForPassword(dialogs, session.documents, record);
       await session.refreshView();
     } finally {
@@ -81,7 +75,7 @@ export function FailureCard({
       {(cursor !== null || itemIndex > 0) && (
         <Button label="Previous" onPress={() => void session.turnPage('back')} />
       )}
-      {document && (
+      {document && (failure !== 'notOnDevice' || cloud.hasCloudCopy(document)) && (
         <Button
           label={actionLabel}
           variant="primary"

@@ -61,10 +61,12 @@ export function useReadingSession(
         void newSession.refreshView();
     });
     setSession(newSession);
+    dialogs.isUninterruptible.setState(true);
     void startSession(newSession, database, dialogs);
     return () => {
       unsubscribe();
       newSession.close();
+      dialogs.isUninterruptible.setState(false);
     };
   }, [plan, database, viewer, services, dialogs]);
 
