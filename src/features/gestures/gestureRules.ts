@@ -47,7 +47,7 @@ export function getRequiredHoldMs(gesture: Gesture, holdMs: number): number {
   return isWink(gesture) ? Math.max(holdMs, MIN_WINK_MS) : holdMs;
 }
 
-export function isMeasurable(frame: FaceFrame): boolean {
+function isMeasurable(frame: FaceFrame): boolean {
   return frame.faceFound && !frame.limitation;
 }
 

@@ -41,7 +41,7 @@ describe.each([false, true])('when areSidesExchanged is %s', (areSidesExchanged)
   });
 
   test("a mouth at the picture's left has a positive offset", () => {
-    expect(measureWinkingFace({ areSidesExchanged, mouthShiftPx: -11 }).mouthOffset).toBeCloseTo(1);
+    expect(measureWinkingFace({ areSidesExchanged, mouthShiftPx: -10 }).mouthOffset).toBeCloseTo(1);
   });
 
   test('an anticlockwise rotation is a tilt to the right', () => {

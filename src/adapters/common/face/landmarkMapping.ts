@@ -23,7 +23,7 @@ export interface FaceLandmarks extends Pick<Face, 'eyeBrightnessBalance'> {
 /** The height of a typical open eye over its width. */
 const OPEN_EYE_RATIO = 0.29;
 /** How far each full expression moves the face, as fractions of its width. */
-const FULL_MOVEMENT = { squeeze: 0.1, mouthOpening: 0.225, mouthOffset: 0.055, browRaise: 0.052 };
+const FULL_MOVEMENT = { squeeze: 0.1, mouthOpening: 0.225, mouthOffset: 0.05, browRaise: 0.052 };
 /** In a narrower face, an eye's opening is less than 3 px. */
 const MIN_FACE_WIDTH_PX = 50;
 

@@ -89,6 +89,17 @@ test('a wink turns for a user who sits at an angle to the camera', () => {
   ).toEqual(['rightWink']);
 });
 
+test('a wink turns for a pianist who has just looked up from the keys', () => {
+  const lookingDown = { pitchDeg: 30, leftEyeOpening: 0.55, rightEyeOpening: 0.55 };
+  expect(
+    getGestures([
+      [lookingDown, 20_000],
+      [{}, 500],
+      [RIGHT_WINK, 500],
+    ]),
+  ).toEqual(['rightWink']);
+});
+
 test('opening an eye that was closed from the start turns nothing', () => {
   expect(
     getGestures([

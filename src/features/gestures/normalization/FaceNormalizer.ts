@@ -9,7 +9,9 @@ import { mapMeasurements } from './measurements';
 import { getTurnDeg, type Observation } from './observation';
 import { RestingFace } from './RestingFace';
 
-/** Beyond these angles from the camera, the nose or the brows begin to hide an eye. */
+/** Facing the camera always counts, even for a pianist whose usual pose is towards the keys. */
+const FRONTAL_ANGLE_DEG = 15;
+/** Beyond this angle from the camera, the nose or the brows begin to hide an eye. */
 const MAX_CAMERA_ANGLE_DEG = 35;
 /** Beyond this angle from the usual pose, the user is not looking at the page. */
 const MAX_TURN_DEG = 20;
@@ -23,9 +25,11 @@ interface TrackedFace {
 
 function getLimitation(face: Face, observation: Observation): FaceFrame['limitation'] {
   if (face.isTooFar) return 'tooFar';
-  const turnDeg = getTurnDeg(observation);
   const cameraAngleDeg = Math.max(Math.abs(face.yawDeg), Math.abs(face.pitchDeg));
-  return turnDeg > MAX_TURN_DEG || cameraAngleDeg > MAX_CAMERA_ANGLE_DEG ? 'turnedAway' : undefined;
+  if (cameraAngleDeg <= FRONTAL_ANGLE_DEG) return undefined;
+  const isTurnedAway =
+    cameraAngleDeg > MAX_CAMERA_ANGLE_DEG || getTurnDeg(observation) > MAX_TURN_DEG;
+  return isTurnedAway ? 'turnedAway' : undefined;
 }
 
 /** Between two frames a face neither moves by its own width nor changes its size by a third. */

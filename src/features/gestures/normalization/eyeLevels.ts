@@ -30,10 +30,8 @@ function getWinkLevel(eye: Eye, otherEye: Eye, observation: Observation): number
     1 +
     clampNumber(squeeze, -MAX_SQUEEZE_SUPPORT, MAX_SQUEEZE_SUPPORT) *
       applyRamp(eye.relativeOpening, CLOSURE);
-  const level = applyRamp((contrast - noise) * support, [
-    0,
-    FULL_WINK_CONTRAST * getSpeechFactor(observation),
-  ]);
+  const fullContrast = FULL_WINK_CONTRAST * getSpeechFactor(observation);
+  const level = applyRamp((contrast - noise) * support, [0, fullContrast]);
   return level * getUncoveredTrust(eye, otherEye);
 }
 
