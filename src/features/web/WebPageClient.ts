@@ -16,7 +16,7 @@ import type {
 import { isSamePage } from './webAddress';
 import type { WebSurface } from './WebSurface';
 
-/** After this, a page that is still loading or has frozen no longer holds up a set list. */
+/** How long a turn waits for a page that is still loading or has frozen. */
 export const TURN_TIMEOUT_MS = 4000;
 /** A page that crashes again within this time is not reloaded again unasked. */
 const MIN_CRASH_INTERVAL_MS = 30_000;
@@ -44,6 +44,8 @@ export class WebPageClient implements WebSurface {
   private loadedPage: WebPageState['shownPage'] = null;
   private firstPageUrl: string | null = null;
   private lastCrashAtMs = -Infinity;
+  /** A turn has timed out, and the page has not responded since. */
+  private isUnresponsive = false;
 
   /** `null` while no host is mounted. */
   transport: WebPageTransport | null = null;
@@ -102,7 +104,7 @@ export class WebPageClient implements WebSurface {
     if (!this.canLoad || this.state.getState().failure) return false;
     let timer: ReturnType<typeof setTimeout> | undefined;
     const didMove = await this.pendingTurns.addRequest((requestId) => {
-      timer = setTimeout(() => this.abandonTurn(requestId), TURN_TIMEOUT_MS);
+      timer = setTimeout(() => this.handleTurnTimeout(requestId), TURN_TIMEOUT_MS);
       this.unsentTurns.set(requestId, step);
       this.flushTurns();
     });
@@ -126,9 +128,15 @@ export class WebPageClient implements WebSurface {
     this.unsentTurns.clear();
   }
 
-  private abandonTurn(requestId: number): void {
+  private abandonTurn(requestId: number, { staysOnPage }: { staysOnPage: boolean }): void {
     this.unsentTurns.delete(requestId);
-    this.pendingTurns.resolveRequest(requestId, false);
+    this.pendingTurns.resolveRequest(requestId, staysOnPage);
+  }
+
+  /** One unanswered turn must not leave the item in mid-page. A second one gets past a frozen page. */
+  private handleTurnTimeout(requestId: number): void {
+    this.abandonTurn(requestId, { staysOnPage: !this.isUnresponsive });
+    this.isUnresponsive = true;
   }
 
   private configurePage(scrollTarget: ScrollTarget | null): void {
@@ -138,11 +146,18 @@ export class WebPageClient implements WebSurface {
 
   private handleNavigationChange(changes: Partial<WebNavigation>): void {
     this.updateState(changes);
-    if (changes.failure) for (const id of this.unsentTurns.keys()) this.abandonTurn(id);
-    if (changes.failure?.code !== 'pageCrashed') return;
+    if (changes.failure?.code === 'pageCrashed') this.handleCrash();
+    else if (changes.failure) this.abandonUnsentTurns();
+  }
 
+  private abandonUnsentTurns(): void {
+    for (const id of this.unsentTurns.keys()) this.abandonTurn(id, { staysOnPage: false });
+  }
+
+  private handleCrash(): void {
     this.updateState({ shownPage: null });
     if (Date.now() - this.lastCrashAtMs > MIN_CRASH_INTERVAL_MS) this.transport?.reloadPage();
+    else this.abandonUnsentTurns();
     this.lastCrashAtMs = Date.now();
   }
 
@@ -165,11 +180,13 @@ export class WebPageClient implements WebSurface {
         this.handleReady(message.title);
         break;
       case 'configured':
+        this.isUnresponsive = false;
         this.updateState({ shownPage: this.loadedPage });
         if (this.options?.isReadingView && !message.isReadingView) this.missingArticles.emit();
         this.flushTurns();
         break;
       case 'turned':
+        this.isUnresponsive = false;
         this.pendingTurns.resolveRequest(message.requestId, message.didMove);
         break;
       case 'scrolled':
