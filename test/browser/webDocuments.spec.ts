@@ -1,12 +1,16 @@
 import { expect } from '@playwright/test';
+import { createScorePdf } from '../fixtures/scorePdf';
 import { createLinesPage } from '../fixtures/webpages';
 import {
   closeReader,
+  expectPage,
   getButton,
   getDocumentButton,
   openApp,
   selectTab,
 } from '../support/appActions';
+import { createSetList, openLibraryWith } from '../support/libraryActions';
+import { dragFingers } from '../support/readerActions';
 import {
   browseTo,
   getWebpage,
@@ -38,6 +42,27 @@ test('acceptance check 12: offline, a webpage shows the offline message', async 
 
   await context.setOffline(false);
   await expect(getWebpage(page).locator('#line-1')).toBeVisible();
+});
+
+test('in a set, a tap and a swipe turn past the offline message', async ({
+  page,
+  context,
+  startSite,
+}) => {
+  await openLibraryWith(page, [await createScorePdf('Sonata', 1)]);
+  await importAddress(page, (await startSite(ROUTES)).origin);
+  await createSetList(page, 'Gig', ['Folk songs', 'Sonata']);
+  await context.setOffline(true);
+  await getButton(page, 'Play set').click();
+  await expect(page.getByText(OFFLINE_MESSAGE)).toBeVisible();
+
+  await page.mouse.click(780, 300);
+  await expectPage(page, 1, 1);
+  await page.keyboard.press('ArrowLeft');
+  await expect(page.getByText(OFFLINE_MESSAGE)).toBeVisible();
+
+  await dragFingers(page, [550, 300, 300, 300]);
+  await expectPage(page, 1, 1);
 });
 
 test('a web document reopens where it was left, wherever its links led afterwards', async ({

@@ -6,6 +6,7 @@ import { useDialogs } from '../../../ui/dialogs/DialogController';
 import { LoadingState, ProgressBar } from '../../../ui/Progress';
 import { Column } from '../../../ui/Stack';
 import { useColors } from '../../../ui/theme';
+import { TurnSurface } from '../../../ui/TurnSurface';
 import { useStore } from '../../../ui/useStore';
 import type { WebPageClient } from '../WebPageClient';
 import { BackendRequiredCard, OfflineCard, PageFailureCard } from './PageFailureCard';
@@ -74,14 +75,13 @@ export function WebPageView({
         {canLoad && <WebPageHost {...client.hostCallbacks} credentials={credentials} />}
       </Column>
       {cover && (
-        <View
+        <TurnSurface
           aria-live="polite"
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={() => onInput({ type: 'centerTapped' })}
+          onInput={onInput}
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}
         >
           {cover}
-        </View>
+        </TurnSurface>
       )}
       {loadProgress > 0 && loadProgress < 1 && (
         <View style={styles.progress}>
