@@ -1,18 +1,16 @@
+import { backend } from 'virtual:development-backend';
 import { createBrowserServices } from '../src/adapters/browser/createBrowserServices';
 import { createWebServices } from '../src/adapters/browser/web/createWebServices';
 import type { CloudConnection } from '../src/ports/CloudStore';
 import type { Services } from '../src/runtime/Services';
 import { mountApp } from '../web/mountApp';
-import type { DevelopmentBackend } from './cloudPlugin';
 import { DIRECTORY_LIBRARY_ID, DirectoryCloudStore } from './DirectoryCloudStore';
 
-declare const DEVELOPMENT_BACKEND: DevelopmentBackend | null;
-
 function createCloudConnection({ fileStore, createCloudStore }: Services): CloudConnection {
-  if (!DEVELOPMENT_BACKEND) {
+  if (!backend) {
     return { store: new DirectoryCloudStore(fileStore), libraryId: DIRECTORY_LIBRARY_ID };
   }
-  const { path, libraryId, libraryKey } = DEVELOPMENT_BACKEND;
+  const { path, libraryId, libraryKey } = backend;
   return { store: createCloudStore({ baseUrl: location.origin + path, libraryKey }), libraryId };
 }
 

@@ -1,0 +1,3 @@
+declare module 'virtual:development-backend' {
+  export const backend: import('./backendModulePlugin').DevelopmentBackend | null;
+}
