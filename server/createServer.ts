@@ -4,6 +4,7 @@ import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastif
 import { HOUR_MS, MIB } from '../protocol/units';
 import { ApiError } from './ApiError';
 import { handleError } from './errorHandler';
+import { createHealthCheck } from './healthCheck';
 import { libraryApi } from './routes/libraryApi';
 import { getErrorMessage } from './runCommand';
 import type { Settings } from './settings';
@@ -71,8 +72,9 @@ export async function createServer(
     maxAge: PREFLIGHT_MAX_AGE_SECONDS,
   });
 
+  const checkHealth = createHealthCheck(() => postgres.queryRows('SELECT'));
   app.get('/health', { logLevel: 'warn' }, async () => {
-    await postgres.queryRows('SELECT');
+    await checkHealth();
     return { status: 'ok' };
   });
   await app.register(libraryApi, { postgres, settings });
