@@ -29,7 +29,7 @@ import { getPageCanvas } from '../support/readerActions';
 import { respondWith } from '../support/loopbackSite';
 import { enterAddress, getWebpage } from '../support/webActions';
 
-const IN_BOTH_PLACES = 'In the cloud and on this device';
+const BOTH_COPIES_STATUS = 'In the cloud and on this device';
 
 test.skip(!hasTestDatabase('the Cloud screen'));
 
@@ -77,7 +77,7 @@ test('an empty profile restores everything, even a file that was removed from th
   await openApp(page, credentials.baseUrl);
   await connectToCloud(page, credentials);
   await restoreLatestBackup(page);
-  await expect(page.getByText(IN_BOTH_PLACES)).toBeVisible();
+  await expect(page.getByText(BOTH_COPIES_STATUS)).toBeVisible();
   await expect(page.getByText('Only on this device')).toBeVisible();
 
   await pressButtons(page, 'Back', 'More actions for Sonata', 'Tunes');
@@ -129,7 +129,7 @@ test('an upload that cannot reach the server finishes at the next launch', async
   await page.reload();
 
   await openCloudScreen(page);
-  await expect(page.getByText(IN_BOTH_PLACES)).toBeVisible();
+  await expect(page.getByText(BOTH_COPIES_STATUS)).toBeVisible();
 });
 
 test.describe('a file that is only in the cloud', () => {
@@ -148,7 +148,7 @@ test.describe('a file that is only in the cloud', () => {
     page,
   }) => {
     await pressButtons(page, 'Download Sonata');
-    await expect(page.getByText(IN_BOTH_PLACES)).toBeVisible();
+    await expect(page.getByText(BOTH_COPIES_STATUS)).toBeVisible();
 
     await api.sendRequest('DELETE', `/files/${fileId}`);
     await pressButtons(page, 'Refresh', 'Back');

@@ -1,6 +1,6 @@
-import { PDFDocument } from '@cantoo/pdf-lib';
 import { expect, test } from '@playwright/test';
 import { createNovelEpub, createZip } from '../fixtures/bookEpub';
+import { createProtectedPdf } from '../fixtures/protectedPdf';
 import { createScorePdf } from '../fixtures/scorePdf';
 import { TEST_ORIGIN } from '../support/addresses';
 import {
@@ -95,11 +95,8 @@ test('a file that is already in the library offers that copy', async ({ page }) 
 });
 
 test('a protected PDF asks for its password until it is right', async ({ page }) => {
-  const score = await createScorePdf('Hire part', 2);
-  const pdf = await PDFDocument.load(score.buffer);
-  pdf.encrypt({ userPassword: 'secret', ownerPassword: 'owner' });
   await openApp(page);
-  await importFiles(page, [{ ...score, buffer: Buffer.from(await pdf.save()) }]);
+  await importFiles(page, [await createProtectedPdf('Hire part', 'secret')]);
 
   await submitDialog(page, { Password: 'guess' });
   await expect(page.getByRole('alert')).toHaveText('That password is not correct.');

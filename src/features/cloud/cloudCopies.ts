@@ -3,6 +3,7 @@ import type { FileType } from '../../../protocol/viewer/documents';
 import type { Database } from '../../storage/Database';
 import type { TransferRequest } from '../../storage/schemas/cloud';
 import { DOCUMENTS, type DocumentRecord } from '../../storage/schemas/document';
+import { hasLocalFile } from '../library/import/importFile';
 import type { CloudDependencies } from './CloudDependencies';
 import { commitInBatches } from './commitInBatches';
 
@@ -57,7 +58,7 @@ export function createTransferRequest(
 }
 
 /** Keeps `updatedAt`, by which a restore tells whose work is newer. */
-function updateFileLocations(
+export function updateFileLocations(
   database: Database,
   updates: { id: string; changes: Partial<FileLocation> }[],
 ): Promise<void> {
@@ -75,6 +76,18 @@ export function updateFileLocation(
 ): Promise<void> {
   const document = findFileDocument(database, sha256);
   return updateFileLocations(database, document ? [{ id: document.id, changes }] : []);
+}
+
+/** Resolves to whether the file is on the device. If it is gone, clears the stale `localPath`. */
+export async function verifyLocalFile(
+  { database, fileStore }: Pick<CloudDependencies, 'database' | 'fileStore'>,
+  sha256: string,
+): Promise<boolean> {
+  const document = findFileDocument(database, sha256);
+  if (!document?.localPath) return false;
+  if (await hasLocalFile(fileStore, document)) return true;
+  await updateFileLocations(database, [{ id: document.id, changes: { localPath: null } }]);
+  return false;
 }
 
 /** Lists the cloud's files, links documents to them by hash, and marks copies that are gone. */

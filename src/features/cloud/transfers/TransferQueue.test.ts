@@ -129,6 +129,36 @@ describe('with the file only in the cloud', () => {
     expect(await device.storage.fileStore.hashFile(score.localPath)).toBe(score.sha256);
   });
 
+  it('a download does not change a document that was imported again meanwhile', async () => {
+    const download = store.download.bind(store);
+    let reimported = score;
+    jest.spyOn(store, 'download').mockImplementation(async (id, path) => {
+      await device.deleteRecord(DOCUMENTS, score.id);
+      reimported = await device.addDocument('Sonata');
+      await download(id, path);
+    });
+
+    await device.transferDocument('download', score);
+
+    expect(device.getRecords(DOCUMENTS)).toMatchObject([
+      { id: reimported.id, localPath: reimported.localPath },
+    ]);
+  });
+
+  it('a download is not blocked by imports that wait for a password', async () => {
+    device.storage.importFile.mockReturnValue(new Promise(() => undefined));
+    const { queue, libraryId } = device.session;
+    for (const title of ['A', 'B', 'C']) {
+      const document = await device.addDocument(title);
+      await device.transferDocument('upload', document);
+      await queue.enqueueTransfers([createTransferRequest('import', document, libraryId)]);
+    }
+
+    await device.transferDocument('download', score);
+
+    expect(getScoreRecord()?.localPath).toBe(score.localPath);
+  });
+
   it('a download with the wrong hash leaves no file', async () => {
     const { fileStore } = device.storage;
     jest

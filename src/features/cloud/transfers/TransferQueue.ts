@@ -8,6 +8,9 @@ import { commitInBatches } from '../commitInBatches';
 import { MAX_CONCURRENT_TRANSFERS } from '../runConcurrently';
 import { executeTransfer } from './executeTransfer';
 
+/** An import's password prompt waits for the Reader to close, and the Reader may await a download. */
+const MAX_CONCURRENT_IMPORTS = MAX_CONCURRENT_TRANSFERS - 1;
+
 export interface Transfer {
   request: TransferRequest;
   /** `waiting` is retried automatically. `refused` is retried only when the user asks. */
@@ -101,11 +104,11 @@ export class TransferQueue {
 
   /** Publishes the list, and starts as many queued transfers as may run. */
   private setTransfers(transfers: Transfer[]): void {
-    const runningCount = transfers.filter(({ status }) => status === 'running').length;
-    const started = transfers
-      .filter(({ status }) => status === 'queued')
-      .slice(0, MAX_CONCURRENT_TRANSFERS - runningCount)
-      .map((transfer): Transfer => ({ ...transfer, status: 'running', progress: createStore(0) }));
+    const started = selectStartableTransfers(transfers).map((transfer): Transfer => ({
+      ...transfer,
+      status: 'running',
+      progress: createStore(0),
+    }));
     this.transfers.setState(
       new Map([...transfers, ...started].map((transfer) => [transfer.request.sha256, transfer])),
     );
@@ -162,4 +165,15 @@ function requeueWaitingTransfers(transfers: Transfer[]): Transfer[] {
   return transfers.map((transfer) =>
     transfer.status === 'waiting' ? { ...transfer, status: 'queued' } : transfer,
   );
+}
+
+function selectStartableTransfers(transfers: Transfer[]): Transfer[] {
+  const isImport = ({ request }: Transfer) => request.kind === 'import';
+  const active = transfers.filter(({ status }) => status === 'running');
+  for (const transfer of transfers.filter(({ status }) => status === 'queued')) {
+    if (active.length >= MAX_CONCURRENT_TRANSFERS) break;
+    if (isImport(transfer) && active.filter(isImport).length >= MAX_CONCURRENT_IMPORTS) continue;
+    active.push(transfer);
+  }
+  return active.filter(({ status }) => status === 'queued');
 }

@@ -9,6 +9,7 @@ import {
   getFileName,
   NO_CLOUD_COPY,
   updateFileLocation,
+  updateFileLocations,
   type FileDocument,
 } from '../cloudCopies';
 import type { CloudDependencies } from '../CloudDependencies';
@@ -71,6 +72,19 @@ function downloadFile(
   });
 }
 
+/** During the download, `requested` may have been deleted, and its file added under another ID. */
+async function storeDownloadedFile(
+  { database, fileStore }: CloudDependencies,
+  requested: FileDocument,
+  temporaryPath: string,
+): Promise<void> {
+  const document = findFileDocument(database, requested.sha256);
+  if (!document || (document.id !== requested.id && document.localPath !== null)) return;
+  const localPath = getDocumentPath(document.id, document.type);
+  await fileStore.moveFile(temporaryPath, localPath);
+  await updateFileLocations(database, [{ id: document.id, changes: { localPath } }]);
+}
+
 async function removeFile(
   { database, store }: CloudDependencies,
   { fileId, sha256 }: TransferRequest,
@@ -99,11 +113,9 @@ export async function executeTransfer(
       return uploadDocumentFile(dependencies, document, options);
     case 'download':
       if (!document) return;
-      return downloadFile(dependencies, request, options, async (path) => {
-        const localPath = getDocumentPath(document.id, document.type);
-        await fileStore.moveFile(path, localPath);
-        await updateFileLocation(database, sha256, { localPath });
-      });
+      return downloadFile(dependencies, request, options, (path) =>
+        storeDownloadedFile(dependencies, document, path),
+      );
     case 'import':
       return downloadFile(dependencies, request, options, async (path) => {
         const handle = await fileStore.getFileHandle(path);

@@ -58,7 +58,7 @@ export function CloudFileList({ session, children }: CloudFileListProps) {
       extraData={transfers}
       keyExtractor={(entry) => entry.sha256}
       renderItem={({ item }) => (
-        <CloudFileRow {...item} transfer={transfers.get(item.sha256)} queue={queue} />
+        <CloudFileRow {...item} transfer={transfers.get(item.sha256)} session={session} />
       )}
       ListHeaderComponent={
         <Column gap="lg">

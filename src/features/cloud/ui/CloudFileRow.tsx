@@ -9,9 +9,11 @@ import { useDialogs, type DialogController } from '../../../ui/dialogs/DialogCon
 import { IconButton } from '../../../ui/IconButton';
 import { Column, Row } from '../../../ui/Stack';
 import { SPACING, useColors, type ColorName } from '../../../ui/theme';
+import { verifyLocalFile } from '../cloudCopies';
 import { describeEntryLocation, type CloudEntry } from '../cloudEntries';
+import type { CloudSession } from '../cloudSession';
 import { formatByteSize } from '../formatting';
-import type { Transfer, TransferQueue } from '../transfers/TransferQueue';
+import type { Transfer } from '../transfers/TransferQueue';
 import { ACTIVITY_LABELS, TransferProgress } from './TransferProgress';
 
 type TransferKind = TransferRequest['kind'];
@@ -36,13 +38,12 @@ function describeStatus(entry: CloudEntry, transfer?: Transfer): [text: string, 
   return [text, status === 'waiting' ? 'warning' : 'danger'];
 }
 
-function confirmRemoval(dialogs: DialogController, { title, deviceStatus }: CloudEntry) {
+function confirmRemoval(dialogs: DialogController, title: string, isOnDevice: boolean) {
   return dialogs.askForConfirmation({
     title: `Remove “${title}” from the cloud?`,
-    message:
-      deviceStatus === 'present'
-        ? 'It stays on this device, and in the backups that include it.'
-        : 'This may be the only copy: the file is not on this device. Unless a backup includes it, it will be lost for good.',
+    message: isOnDevice
+      ? 'It stays on this device, and in the backups that include it.'
+      : 'This may be the only copy: the file is not on this device. Unless a backup includes it, it will be lost for good.',
     confirmLabel: 'Remove',
     isDestructive: true,
   });
@@ -51,23 +52,30 @@ function confirmRemoval(dialogs: DialogController, { title, deviceStatus }: Clou
 /** The entry's fields are props of their own, so that an equal entry does not render again. */
 interface CloudFileRowProps extends CloudEntry {
   transfer: Transfer | undefined;
-  queue: TransferQueue;
+  session: CloudSession;
 }
 
 export const CloudFileRow = memo(function CloudFileRow({
   transfer,
-  queue,
+  session,
   ...entry
 }: CloudFileRowProps) {
   const { title, sha256, fileName, fileId } = entry;
+  const { queue } = session;
   const colors = useColors();
   const dialogs = useDialogs();
   const [statusText, statusColor] = describeStatus(entry, transfer);
 
-  async function startTransfer(kind: TransferKind) {
-    if (kind === 'remove' && !(await confirmRemoval(dialogs, entry))) return;
-    const queueing = queue.enqueueTransfers([{ kind, sha256, fileName, fileId }]);
-    dialogs.reportFailure(FAILURE_SUMMARIES[kind], queueing);
+  async function enqueueTransfer(kind: TransferKind) {
+    if (kind === 'remove') {
+      const isOnDevice = await verifyLocalFile(session, sha256);
+      if (!(await confirmRemoval(dialogs, title, isOnDevice))) return;
+    }
+    await queue.enqueueTransfers([{ kind, sha256, fileName, fileId }]);
+  }
+
+  function startTransfer(kind: TransferKind) {
+    dialogs.reportFailure(FAILURE_SUMMARIES[kind], enqueueTransfer(kind));
   }
 
   function renderAction(kind: TransferKind, label: string) {
@@ -76,7 +84,7 @@ export const CloudFileRow = memo(function CloudFileRow({
         variant="plain"
         label={label}
         aria-label={`${label} ${title}`}
-        onPress={() => void startTransfer(kind)}
+        onPress={() => startTransfer(kind)}
         style={styles.action}
       />
     );
@@ -106,7 +114,7 @@ export const CloudFileRow = memo(function CloudFileRow({
             icon={CloudOff}
             label={`Remove ${title} from the cloud`}
             color="textMuted"
-            onPress={() => void startTransfer('remove')}
+            onPress={() => startTransfer('remove')}
           />
         )}
       </>

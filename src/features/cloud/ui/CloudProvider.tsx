@@ -14,7 +14,10 @@ function createConnector({ services, database, viewer }: Runtime, dialogs: Dialo
     try {
       await importFile({ ...services, database, viewer }, file, {
         signal,
-        askForPassword: (tryPassword) => promptForPassword(dialogs, file.name, tryPassword),
+        async askForPassword(tryPassword) {
+          await dialogs.waitUntilInterruptible();
+          if (!signal?.aborted) await promptForPassword(dialogs, file.name, tryPassword);
+        },
       });
     } catch (cause) {
       throw new UserFacingError(`${IMPORT_FAILED_MESSAGE}. ${describeImportError(cause)}`, {
