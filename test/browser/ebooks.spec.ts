@@ -144,7 +144,7 @@ test('in scroll mode a gesture moves the text by half the screen, and marks the 
   await pollFrameRect(page, 'top').toBe(top - 1180 / 2);
 });
 
-test('acceptance check 10 holds for a zoomed fixed-layout page', async ({ page }) => {
+test('a zoomed fixed-layout page scrolls by half the screen', async ({ page }) => {
   await page.setViewportSize({ width: 1000, height: 600 });
   await openReaderWith(page, 'Comic', await createComicEpub('Comic'));
   await enableGestures(page);

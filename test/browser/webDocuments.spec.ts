@@ -28,11 +28,7 @@ const ROUTES = {
   '/other': createLinesPage('Other', '<h1>Other songs</h1>'),
 };
 
-test('acceptance check 12: offline, a webpage shows the offline message', async ({
-  page,
-  context,
-  startSite,
-}) => {
+test('offline, a webpage shows the offline message', async ({ page, context, startSite }) => {
   await openApp(page);
   await importAddress(page, (await startSite(ROUTES)).origin);
   await context.setOffline(true);
