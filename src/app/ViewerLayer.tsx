@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AnnotateScreen } from '../features/annotations/ui/AnnotateScreen';
 import { ReaderScreen } from '../features/reader/ui/ReaderScreen';
-import { useRecentPagePreloading } from '../features/reader/ui/useRecentPagePreloading';
+import { useRecentScorePreloading } from '../features/reader/ui/preloading';
 import type { StackParams } from '../runtime/routes';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { Column } from '../ui/Stack';
@@ -35,7 +35,7 @@ export function ViewerLayer({ routes, children }: ViewerLayerProps) {
   const focusedRouteName = routes.at(-1)?.name;
   const isReaderFocused = focusedRouteName === 'Reader';
   const isVisible = isReaderFocused || focusedRouteName === 'Annotate';
-  useRecentPagePreloading(readerRoute === undefined);
+  useRecentScorePreloading(readerRoute === undefined);
 
   return (
     <>

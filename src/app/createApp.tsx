@@ -4,6 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CloudProvider } from '../features/cloud/ui/CloudProvider';
 import { GestureProvider } from '../features/gestures/ui/GestureProvider';
 import { LibraryProvider } from '../features/library/ui/LibraryProvider';
+import { PreloadProvider } from '../features/reader/ui/preloading';
 import { RuntimeContext } from '../runtime/RuntimeContext';
 import type { Services } from '../runtime/Services';
 import { ColorSchemeProvider } from '../ui/colorScheme';
@@ -33,7 +34,9 @@ export function createApp(services: Services): ComponentType {
                   <CloudProvider>
                     <GestureProvider>
                       <LibraryProvider>
-                        <AppNavigator />
+                        <PreloadProvider>
+                          <AppNavigator />
+                        </PreloadProvider>
                       </LibraryProvider>
                     </GestureProvider>
                   </CloudProvider>

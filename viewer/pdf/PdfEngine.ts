@@ -45,7 +45,8 @@ export class PdfEngine implements DocumentEngine<PdfView> {
   async openDocument(source: DocumentSource): Promise<DocumentSummary> {
     const file = new PdfFile(this.worker, source);
     try {
-      const pageCount = await file.getPageCount();
+      // Knowing the first page's size lets its render start without another round trip.
+      const [pageCount] = await Promise.all([file.getPageCount(), file.getPageSize(0)]);
       this.files.set(source.documentId, file);
       return { pageCount, title: null };
     } catch (error) {

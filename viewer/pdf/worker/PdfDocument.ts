@@ -54,9 +54,7 @@ export class PdfDocument {
     if (isTruncated(this.blob.size, (start, end) => readBlobSync(this.blob.slice(start, end)))) {
       throw new ViewerError('corruptFile', 'An object follows the last startxref');
     }
-    const pageCount = this.pdfium.api.FPDF_GetPageCount(this.handle);
-    if (pageCount === 0) throw new ViewerError('corruptFile', 'The document has no pages');
-    return pageCount;
+    return this.pdfium.api.FPDF_GetPageCount(this.handle);
   }
 
   /** Returns the size of the rotated crop box, in points. */

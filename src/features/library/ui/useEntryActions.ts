@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { Keyboard } from 'react-native';
 import type { Bookmark } from '../../../storage/schemas/bookmark';
 import type { DocumentRecord } from '../../../storage/schemas/document';
+import { useOpenDocument } from '../../reader/ui/preloading';
 import { useBookmarkActions } from '../../reader/ui/useBookmarkActions';
 import { showTuneMenu } from '../../tunes/ui/tuneMenu';
 import { describeEntry, getEntryPosition, type LibraryEntry } from '../libraryEntries';
@@ -11,14 +12,12 @@ import { askToDeleteDocument, showDocumentMenu } from './documentMenu';
 
 export function useEntryActions() {
   const context = useActionContext();
+  const openDocument = useOpenDocument();
   const { editLabel, removeBookmark } = useBookmarkActions();
 
   function openEntry(entry: LibraryEntry): void {
     Keyboard.dismiss();
-    context.navigation.navigate('Reader', {
-      documentId: entry.document.id,
-      position: getEntryPosition(entry),
-    });
+    void openDocument(entry.document, getEntryPosition(entry));
   }
 
   function showBookmarkMenu(title: string, bookmark: Bookmark): void {
