@@ -12,5 +12,7 @@ const logicProject = {
 
 module.exports = {
   projects: [logicProject, '<rootDir>/test/*/jest.config.js'],
+  // The default leaves one core idle, which is half of a small CI machine.
+  maxWorkers: '100%',
   testTimeout: 30_000,
 };
