@@ -62,6 +62,7 @@ export function BottomBar({ session, state, onLock, onExport, onEditOrder }: Bot
       label: 'Display',
       render: (close) => (
         <DisplaySheet
+          plan={session.plan}
           item={item}
           pageIndex={pageIndex ?? 0}
           onEditOrder={() => close(true)}

@@ -10,6 +10,7 @@ import { useRuntime } from '../../../runtime/RuntimeContext';
 import { GESTURE_SETTINGS } from '../../../storage/schemas/gestureSettings';
 import { updateSettings } from '../../../storage/settings';
 import { AppText } from '../../../ui/AppText';
+import { Button } from '../../../ui/Button';
 import { useDialogs } from '../../../ui/dialogs/DialogController';
 import { Sheet } from '../../../ui/dialogs/Sheet';
 import { Icon } from '../../../ui/Icon';
@@ -18,8 +19,9 @@ import { ListRow } from '../../../ui/ListRow';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { Column, Row } from '../../../ui/Stack';
 import { SwitchRow } from '../../../ui/SwitchRow';
+import { copyDisplayChoices } from '../copyDisplayChoices';
 import { findOrderAtPage, formatOrder } from '../playingOrder';
-import type { ReadingItem } from '../readingItem';
+import type { ReadingItem, ReadingPlan } from '../readingItem';
 import { getPageTheme } from '../viewSteps';
 import { useDisplaySettings } from './useDisplaySettings';
 import { useReadingEnvironment } from './useReadingEnvironment';
@@ -127,20 +129,38 @@ function FontSizeControl({ documentId }: { documentId: string }) {
 }
 
 interface DisplaySheetProps {
+  plan: ReadingPlan;
   item: ReadingItem;
   pageIndex: number;
   onEditOrder: () => void;
   onClose: () => void;
 }
 
-export function DisplaySheet({ item, pageIndex, onEditOrder, onClose }: DisplaySheetProps) {
+export function DisplaySheet({ plan, item, pageIndex, onEditOrder, onClose }: DisplaySheetProps) {
   const { database } = useRuntime();
   const dialogs = useDialogs();
   const environment = useReadingEnvironment();
   const [settings, changeSettings] = useDisplaySettings(item.documentId);
   const order = findOrderAtPage(settings.playingOrders, pageIndex);
+
+  async function applyToSet(): Promise<void> {
+    await copyDisplayChoices(
+      database,
+      item.documentId,
+      plan.items.map(({ documentId }) => documentId),
+    );
+    dialogs.showToast({ message: 'The whole set now has this display' });
+    onClose();
+  }
+
+  const footer = plan.items.length > 1 && (
+    <Button
+      label="Use for the whole set"
+      onPress={() => dialogs.reportFailure('The change was not saved.', applyToSet())}
+    />
+  );
   return (
-    <Sheet title="Display" onClose={onClose}>
+    <Sheet title="Display" onClose={onClose} footer={footer}>
       {item.type === 'pdf' ? (
         <PdfLayoutControls documentId={item.documentId} />
       ) : (
