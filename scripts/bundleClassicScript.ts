@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { build } from 'esbuild';
 
 /** Bundles an entry point as one classic script, because WebViews load no modules from file://. */
@@ -13,9 +12,4 @@ export async function bundleClassicScript(entryPoint: string): Promise<string> {
     define: { 'import.meta.url': 'self.location.href' },
   });
   return outputFiles.map((file) => file.text).join('');
-}
-
-/** Returns the CSP source that allows `script` as an inline script. */
-export function getScriptHashSource(script: string): string {
-  return `'sha256-${createHash('sha256').update(script).digest('base64')}'`;
 }

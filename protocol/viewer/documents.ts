@@ -10,7 +10,7 @@ export const fileHandleSchema = z.union([
 ]);
 export type FileHandle = z.infer<typeof fileHandleSchema>;
 
-export const fileTypeSchema = z.enum(['pdf', 'epub']);
+const fileTypeSchema = z.enum(['pdf', 'epub']);
 export type FileType = z.infer<typeof fileTypeSchema>;
 
 /** Zero-based. An EPUB's pages are fixed spans of its text, independent of the layout. */

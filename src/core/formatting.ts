@@ -1,3 +1,5 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../protocol/units';
+
 /** Formats a count with its noun: "1 page", "2,000 pages". */
 export function formatCount(count: number, singularNoun: string): string {
   return `${count.toLocaleString('en-US')} ${singularNoun}${count === 1 ? '' : 's'}`;
@@ -8,9 +10,6 @@ const DATE_FORMAT = new Intl.DateTimeFormat(undefined, {
   month: 'short',
   year: 'numeric',
 });
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
 
 /** Formats a past time: "just now", "5 minutes ago", and a date after a week. */
 export function formatTimeAgo(isoTime: string, nowMs = Date.now()): string {

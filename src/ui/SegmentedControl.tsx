@@ -6,7 +6,7 @@ import { Column } from './Stack';
 import { MIN_TARGET_SIZE, RADIUS, SPACING, useColors } from './theme';
 import { Touchable } from './Touchable';
 
-export interface SegmentOption<Value> {
+interface SegmentOption<Value> {
   value: Value;
   label: string;
   icon?: LucideIcon;

@@ -30,7 +30,7 @@ interface TestCloudLibrary {
   createStore: (fileStore: FileStore) => CloudStore;
 }
 
-export function createFolderLibrary(libraryId = DIRECTORY_LIBRARY_ID): TestCloudLibrary {
+export function createDirectoryLibrary(libraryId = DIRECTORY_LIBRARY_ID): TestCloudLibrary {
   const remoteStore = new MemoryFileStore();
   return { libraryId, createStore: (fileStore) => new DirectoryCloudStore(fileStore, remoteStore) };
 }

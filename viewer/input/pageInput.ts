@@ -1,12 +1,7 @@
 import { captureKey } from '../../protocol/keyCapture';
+import { classifyContact } from '../../protocol/pointerContact';
 import type { PageInput } from '../../protocol/viewer/messages';
 
-/** The share of the width, at each side, in which a tap turns the page. */
-const TURN_ZONE_FRACTION = 0.3;
-const MAX_TAP_MOVEMENT_PX = 12;
-/** A longer contact is a resting hand or a grip, not a command. */
-const MAX_CONTACT_MS = 1000;
-const MIN_SWIPE_DISTANCE_PX = 48;
 const MAX_DOUBLE_TAP_INTERVAL_MS = 350;
 const CONTROL_SELECTOR = 'a[href], button, input, select, textarea, summary, [role="slider"]';
 
@@ -41,14 +36,7 @@ export function observePointer(target: HTMLElement, options: PointerInputOptions
     onInput({ type: 'turnRequested', direction: isForward ? 'forward' : 'back' });
   }
 
-  function handleTap(event: PointerEvent): void {
-    // `instanceof Element` is false for an element of another frame.
-    if ((event.target as Element).closest(CONTROL_SELECTOR)) return;
-    const fraction = getScreenFraction(event);
-    if (fraction < TURN_ZONE_FRACTION || fraction > 1 - TURN_ZONE_FRACTION) {
-      requestTurn(fraction > 0.5);
-      return;
-    }
+  function handleCenterTap(event: PointerEvent): void {
     onInput({ type: 'centerTapped' });
     const isDoubleTap = event.timeStamp - lastCenterTapMs < MAX_DOUBLE_TAP_INTERVAL_MS;
     lastCenterTapMs = isDoubleTap ? -Infinity : event.timeStamp;
@@ -65,12 +53,16 @@ export function observePointer(target: HTMLElement, options: PointerInputOptions
     const start = downEvent;
     downEvent = null;
     if (start?.pointerId !== event.pointerId) return;
-    const deltaX = event.clientX - start.clientX;
-    const deltaY = event.clientY - start.clientY;
-    if (Math.hypot(deltaX, deltaY) <= MAX_TAP_MOVEMENT_PX) {
-      if (event.timeStamp - start.timeStamp <= MAX_CONTACT_MS) handleTap(event);
-    } else if (Math.abs(deltaX) >= Math.max(MIN_SWIPE_DISTANCE_PX, 1.5 * Math.abs(deltaY))) {
-      requestTurn(deltaX < 0);
-    }
+    const gesture = classifyContact({
+      deltaX: event.clientX - start.clientX,
+      deltaY: event.clientY - start.clientY,
+      durationMs: event.timeStamp - start.timeStamp,
+      screenFraction: getScreenFraction(event),
+    });
+    if (!gesture) return;
+    // `instanceof Element` is false for an element of another frame.
+    if (gesture.kind !== 'swipe' && (event.target as Element).closest(CONTROL_SELECTOR)) return;
+    if (gesture.kind === 'centerTap') handleCenterTap(event);
+    else requestTurn(gesture.direction === 'forward');
   });
 }

@@ -1,9 +1,9 @@
 import type { OutlineEntry, PageImage } from '../../protocol/viewer/documents';
 import type { PageTheme } from '../../protocol/viewer/views';
+import { createBitmapCanvas, encodeCanvas, releaseCanvas } from '../canvas';
 import type { DocumentSource } from '../DocumentSource';
 import type { Size } from '../../protocol/geometry';
 import type { PageAnalysis } from './analysis/analyzePage';
-import { createBitmapCanvas, encodeCanvas, releaseCanvas } from './canvas';
 import { createWholePageRegion, type PageRegion } from './pageRegion';
 import type { PdfWorkerClient } from './PdfWorkerClient';
 

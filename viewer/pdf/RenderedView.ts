@@ -1,3 +1,4 @@
+import { releaseCanvas } from '../canvas';
 import { flashElement } from '../continuationMarker';
 import {
   createRect,
@@ -6,7 +7,6 @@ import {
   type Point,
   type Rect,
 } from '../../protocol/geometry';
-import { releaseCanvas } from './canvas';
 import type { ViewContent } from './measureView';
 import { limitRegionPixels } from './pageRegion';
 import type { Tile, ViewLayout } from './viewLayout';

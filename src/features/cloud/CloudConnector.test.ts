@@ -1,5 +1,5 @@
 import {
-  createFolderLibrary,
+  createDirectoryLibrary,
   installFakeClock,
   openDeviceStorage,
 } from '../../../test/support/CloudDevice';
@@ -11,7 +11,7 @@ const CREDENTIALS = { baseUrl: 'https://example.com', libraryKey: 'abc123' };
 async function createDevice() {
   installFakeClock();
   const storage = await openDeviceStorage();
-  const store = createFolderLibrary().createStore(storage.fileStore);
+  const store = createDirectoryLibrary().createStore(storage.fileStore);
   const secrets: string[] = [];
   const credentialStore = {
     readSecret: () => Promise.resolve(secrets.at(-1) ?? null),

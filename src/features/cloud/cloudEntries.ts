@@ -1,7 +1,7 @@
 import type { CloudFile } from '../../../protocol/api/files';
+import { sortByTitle } from '../../core/searchText';
 import type { TransferRequest } from '../../storage/schemas/cloud';
 import type { DocumentRecord } from '../../storage/schemas/document';
-import { sortByTitle } from '../library/searchText';
 import {
   getCloudCopyStatus,
   getTransferTarget,

@@ -1,3 +1,4 @@
+import { SearchIndex } from '../../core/SearchIndex';
 import type { CollectionDefinition, StoredRecord } from '../../storage/collectionDefinition';
 import type { Database } from '../../storage/Database';
 import { BOOKMARKS } from '../../storage/schemas/bookmark';
@@ -5,7 +6,6 @@ import { DOCUMENTS, type DocumentRecord } from '../../storage/schemas/document';
 import { TUNE_LISTS } from '../../storage/schemas/tuneList';
 import { sortNewestFirst } from './documentOrder';
 import { createDocumentEntry, type LibraryEntry } from './libraryEntries';
-import { SearchIndex } from './SearchIndex';
 
 /** Refers to its document by ID, so that opening a document leaves the tune index valid. */
 interface IndexedItem {

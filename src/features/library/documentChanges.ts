@@ -6,9 +6,9 @@ import { DISPLAY_SETTINGS } from '../../storage/schemas/displaySettings';
 import { DOCUMENTS } from '../../storage/schemas/document';
 import { SET_LIST_ITEMS } from '../../storage/schemas/setList';
 import { TUNE_LISTS } from '../../storage/schemas/tuneList';
+import { discardFile } from '../../storage/temporaryFiles';
 import { deleteItems } from '../setlists/setListItems';
 import type { LibraryDependencies } from './LibraryDependencies';
-import { discardFile } from './sweepStorage';
 import { getThumbnailKey } from './ThumbnailCache';
 
 /** Collections whose IDs start with the document's ID. They may not be loaded yet. */

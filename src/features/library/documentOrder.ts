@@ -1,5 +1,5 @@
+import { compareStrings } from '../../core/searchText';
 import type { DocumentRecord } from '../../storage/schemas/document';
-import { compareStrings } from './searchText';
 
 const MAX_RECENT_COUNT = 20;
 const MAX_FREQUENT_COUNT = 12;

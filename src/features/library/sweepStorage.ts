@@ -1,4 +1,3 @@
-import type { FileStore } from '../../ports/FileStore';
 import {
   DOCUMENTS_DIRECTORY,
   parseCreationTimeMs,
@@ -8,11 +7,6 @@ import {
 import { DOCUMENTS } from '../../storage/schemas/document';
 import type { LibraryDependencies } from './LibraryDependencies';
 import { THUMBNAIL_KEY_PREFIX } from './ThumbnailCache';
-
-/** A failure is ignored, since the next sweep removes the file. */
-export function discardFile(fileStore: FileStore, path: string): Promise<void> {
-  return fileStore.deleteFile(path).catch(() => undefined);
-}
 
 /**
  * Removes what an interrupted import, download or deletion has left. It is idempotent. It must not

@@ -1,5 +1,5 @@
 import type { PageImage } from '../../../protocol/viewer/documents';
-import { encodeCanvas } from '../../pdf/canvas';
+import { encodeCanvas } from '../../canvas';
 import type { Book } from '../book/Book';
 import { ResourceUrls } from '../book/ResourceUrls';
 import { listPictureAttributes } from './embedResources';

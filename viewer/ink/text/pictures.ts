@@ -1,6 +1,5 @@
 import type { Size } from '../../../protocol/geometry';
-import { encodeCanvas } from '../../pdf/canvas';
-import { createCanvasContext } from '../createCanvasContext';
+import { createCanvasContext, encodeCanvas } from '../../canvas';
 
 const MAX_PICTURE_SCALE = 2;
 const MAX_PICTURE_SIZE_PX = 2048;

@@ -1,9 +1,8 @@
 import { getPageTheme, type TextPage } from '../../../ink/textPage';
 import type { PageTheme } from '../../../protocol/viewer/views';
+import { createBitmapCanvas, createCanvasContext, releaseCanvas } from '../../canvas';
 import { THEME_COLORS } from '../../epub/display/readingStyles';
-import { createBitmapCanvas, releaseCanvas } from '../../pdf/canvas';
 import type { PageRegion } from '../../pdf/pageRegion';
-import { createCanvasContext } from '../createCanvasContext';
 import { loadImage } from './pictures';
 
 type Word = TextPage['runs'][number]['words'][number];

@@ -1,3 +1,4 @@
+import { MIB } from '../../../protocol/units';
 import { ViewerError } from '../../../protocol/viewer/ViewerError';
 import { ANALYSIS_SIZE_PX, analyzePage } from '../analysis/analyzePage';
 import { createPrintMask } from '../analysis/printMask';
@@ -25,7 +26,7 @@ type OperationHandlers = {
 };
 
 /** A document is closed after reading this much, which frees the page images that PDFium keeps. */
-const MAX_BYTES_READ_PER_OPEN = 12 * 1024 * 1024;
+const MAX_BYTES_READ_PER_OPEN = 12 * MIB;
 
 /** Runs operations on documents, which it opens on demand. Renders must not overlap. */
 export class PdfService {

@@ -1,7 +1,7 @@
 import { HOUR_MS } from '../../../../protocol/units';
 import {
   CloudDevice,
-  createFolderLibrary,
+  createDirectoryLibrary,
   installFakeClock,
 } from '../../../../test/support/CloudDevice';
 import { waitUntil } from '../../../../test/support/waitUntil';
@@ -18,7 +18,7 @@ let score: Awaited<ReturnType<CloudDevice['addDocument']>>;
 
 beforeEach(async () => {
   installFakeClock();
-  device = await CloudDevice.start(createFolderLibrary());
+  device = await CloudDevice.start(createDirectoryLibrary());
   store = device.session.store;
   score = await device.addDocument('Sonata');
 });
@@ -182,7 +182,7 @@ describe('automatic backups', () => {
   });
 
   it('are off for a library that was just connected', async () => {
-    device = await device.restart(createFolderLibrary('other'));
+    device = await device.restart(createDirectoryLibrary('other'));
     expect(getSettings().isAutomatic).toBe(false);
   });
 

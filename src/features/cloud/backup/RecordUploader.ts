@@ -2,9 +2,9 @@ import type { RecordPart } from '../../../../protocol/api/backups';
 import { CloudError } from '../../../core/CloudError';
 import type { ProgressOptions } from '../../../ports/FileStore';
 import type { CollectionDefinition, StoredRecord } from '../../../storage/collectionDefinition';
+import { runWithTemporaryFile } from '../../../storage/temporaryFiles';
 import type { RecordWrite } from '../../../storage/WriteBatch';
 import type { CloudDependencies } from '../CloudDependencies';
-import { runWithTemporaryFile } from '../temporaryFiles';
 import { BACKUP_COLLECTIONS, type BackupCollection } from './backupCollections';
 import { getFingerprint, groupRecordIds, writeRecordPart } from './recordParts';
 

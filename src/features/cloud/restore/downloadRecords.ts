@@ -4,11 +4,12 @@ import type { ProgressOptions } from '../../../ports/FileStore';
 import { Collection } from '../../../storage/Collection';
 import type { CollectionDefinition, StoredRecord } from '../../../storage/collectionDefinition';
 import { decodeEnvelope } from '../../../storage/envelope';
+import { runWithTemporaryFile } from '../../../storage/temporaryFiles';
 import { findBackupCollection } from '../backup/backupCollections';
 import { readRecordPart } from '../backup/recordParts';
+import { checkFileHash } from '../checkFileHash';
 import type { CloudDependencies } from '../CloudDependencies';
 import { runConcurrently } from '../runConcurrently';
-import { checkFileHash, runWithTemporaryFile } from '../temporaryFiles';
 
 const NEWER_BACKUP_MESSAGE =
   'This backup was made by a newer version of the app. Update the app, then restore it.';

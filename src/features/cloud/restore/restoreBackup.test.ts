@@ -1,6 +1,6 @@
 import {
   CloudDevice,
-  createFolderLibrary,
+  createDirectoryLibrary,
   installFakeClock,
 } from '../../../../test/support/CloudDevice';
 import { ANNOTATIONS } from '../../../storage/schemas/annotation';
@@ -41,7 +41,7 @@ async function restoreTabletOnPhone() {
 
 beforeEach(async () => {
   installFakeClock();
-  const library = createFolderLibrary();
+  const library = createDirectoryLibrary();
   tablet = await CloudDevice.start(library);
   phone = await CloudDevice.start(library);
 

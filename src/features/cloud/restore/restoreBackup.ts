@@ -1,8 +1,8 @@
 import { CloudError } from '../../../core/CloudError';
+import { compareStrings } from '../../../core/searchText';
 import type { ProgressOptions } from '../../../ports/FileStore';
 import type { TransferRequest } from '../../../storage/schemas/cloud';
 import { hasLocalFile } from '../../library/import/importFile';
-import { compareStrings } from '../../library/searchText';
 import { createTransferRequest, listFileDocuments } from '../cloudCopies';
 import type { CloudSession } from '../cloudSession';
 import { downloadRecords } from './downloadRecords';

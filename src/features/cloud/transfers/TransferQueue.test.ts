@@ -1,6 +1,6 @@
 import {
   CloudDevice,
-  createFolderLibrary,
+  createDirectoryLibrary,
   installFakeClock,
 } from '../../../../test/support/CloudDevice';
 import { waitUntil } from '../../../../test/support/waitUntil';
@@ -17,7 +17,7 @@ let score: Awaited<ReturnType<CloudDevice['addDocument']>>;
 
 beforeEach(async () => {
   installFakeClock();
-  device = await CloudDevice.start(createFolderLibrary());
+  device = await CloudDevice.start(createDirectoryLibrary());
   store = device.session.store;
   score = await device.addDocument('Sonata');
 });
@@ -72,7 +72,7 @@ describe('an upload', () => {
 
   it('that is waiting never goes to another library', async () => {
     await failUpload('unreachable');
-    device = await device.restart(createFolderLibrary('other'));
+    device = await device.restart(createDirectoryLibrary('other'));
     expect(listStatuses()).toEqual([]);
   });
 
@@ -190,7 +190,7 @@ describe('with the file only in the cloud', () => {
   });
 
   it('connecting another library marks nothing', async () => {
-    device = await device.restart(createFolderLibrary('other'));
+    device = await device.restart(createDirectoryLibrary('other'));
     await device.session.catalog.refreshContents();
     await expect(device.transferDocument('download', score)).rejects.toThrow();
     expect(getScoreRecord()?.isCloudCopyMissing).toBe(false);

@@ -3,6 +3,8 @@ import { UserFacingError } from '../../../core/errors';
 import type { ProgressOptions } from '../../../ports/FileStore';
 import { getDocumentPath } from '../../../storage/filePaths';
 import type { TransferRequest } from '../../../storage/schemas/cloud';
+import { runWithTemporaryFile } from '../../../storage/temporaryFiles';
+import { checkFileHash } from '../checkFileHash';
 import {
   createCloudCopyFields,
   findFileDocument,
@@ -13,7 +15,6 @@ import {
   type FileDocument,
 } from '../cloudCopies';
 import type { CloudDependencies } from '../CloudDependencies';
-import { checkFileHash, runWithTemporaryFile } from '../temporaryFiles';
 import { hasLocalFile } from '../../library/import/importFile';
 
 export class LocalFileError extends UserFacingError {

@@ -1,15 +1,15 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { SearchIndex } from '../../../core/SearchIndex';
 import { useRecords } from '../../../runtime/useRecords';
 import { DOCUMENTS } from '../../../storage/schemas/document';
 import { AppText } from '../../../ui/AppText';
 import { LoadingState } from '../../../ui/Progress';
+import { SearchField } from '../../../ui/SearchField';
 import { SectionHeader } from '../../../ui/SectionHeader';
 import { Column } from '../../../ui/Stack';
 import { SPACING, useScreenPadding } from '../../../ui/theme';
 import { useStore } from '../../../ui/useStore';
-import { SearchIndex } from '../../library/SearchIndex';
-import { SearchField } from '../../library/ui/SearchField';
 import { createEntryLister } from '../cloudEntries';
 import type { CloudSession } from '../cloudSession';
 import { CloudFileRow } from './CloudFileRow';

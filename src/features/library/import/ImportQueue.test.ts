@@ -1,4 +1,5 @@
 import { MAX_FILE_SIZE_BYTES } from '../../../../protocol/api/files';
+import { MIB } from '../../../../protocol/units';
 import {
   createExternalFile,
   createFakeEpub,
@@ -72,7 +73,7 @@ test.each([
 
 describe('the size limit', () => {
   test('is inclusive', async () => {
-    await library.importDocument({ ...createFakePdf('Opera.pdf'), sizeBytes: 200 * 1024 * 1024 });
+    await library.importDocument({ ...createFakePdf('Opera.pdf'), sizeBytes: 200 * MIB });
 
     expect(getTitles()).toEqual(['Opera']);
   });

@@ -9,8 +9,8 @@ import {
   type DocumentRecord,
 } from '../../../storage/schemas/document';
 import { TUNE_LISTS } from '../../../storage/schemas/tuneList';
+import { discardFile } from '../../../storage/temporaryFiles';
 import type { LibraryDependencies } from '../LibraryDependencies';
-import { discardFile } from '../sweepStorage';
 import { getThumbnailKey } from '../ThumbnailCache';
 import { checkSizeLimit, identifyFile, type FileIdentity } from './identifyFile';
 import { readFileContent, type FileContent, type PasswordPrompt } from './readFileContent';

@@ -1,8 +1,8 @@
 import { toByteArray } from 'base64-js';
 import type { FileStore } from '../../../ports/FileStore';
 import { createTemporaryPath } from '../../../storage/filePaths';
+import { discardFile } from '../../../storage/temporaryFiles';
 import type { ImportQueue } from '../import/ImportQueue';
-import { discardFile } from '../sweepStorage';
 
 const SAMPLE_FILE_NAME = 'Bach – Prelude in C major.pdf';
 

@@ -1,10 +1,10 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Music from 'lucide-react-native/icons/music';
 import { memo } from 'react';
+import { MenuButton } from '../../../ui/MenuButton';
 import { Row } from '../../../ui/Stack';
 import { describeEntry, type LibraryEntry } from '../libraryEntries';
 import { DocumentButton } from './DocumentButton';
-import { MenuButton } from './MenuButton';
 import { SwipeToDelete } from './SwipeToDelete';
 import { useEntryActions } from './useEntryActions';
 

@@ -58,7 +58,7 @@ export function BottomBar({ session, state, onLock, onExport, onEditOrder }: Bot
   }
 
   async function showDisplayOptions(): Promise<void> {
-    const wantsOrderEditor = await dialogs.showDialog<boolean>({
+    const isOrderEditorRequested = await dialogs.showDialog<boolean>({
       label: 'Display',
       render: (close) => (
         <DisplaySheet
@@ -70,7 +70,7 @@ export function BottomBar({ session, state, onLock, onExport, onEditOrder }: Bot
         />
       ),
     });
-    if (wantsOrderEditor) onEditOrder();
+    if (isOrderEditorRequested) onEditOrder();
   }
 
   const scrubber = cursor && pageIndex !== null && item.endPage > item.startPage && (

@@ -1,11 +1,12 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { BackHandler, Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../ui/AppText';
 import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/Stack';
 import { MIN_TARGET_SIZE, RADIUS, SPACING, useColors } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
+import { useHardwareBack } from '../../../ui/useHardwareBack';
 
 const UNLOCK_HOLD_MS = 1200;
 const HINT_DURATION_MS = 3000;
@@ -25,11 +26,7 @@ export function UnlockButton({ onUnlock }: { onUnlock: () => void }) {
     return () => clearTimeout(timer);
   }, [phase]);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
-    return () => subscription.remove();
-  }, []);
+  useHardwareBack(true, () => undefined);
 
   const isHolding = phase === 'holding';
   const color = isHolding ? 'onAccent' : 'text';

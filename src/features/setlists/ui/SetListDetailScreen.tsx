@@ -2,11 +2,11 @@ import { useEffect } from 'react';
 import type { StackScreenProps } from '../../../runtime/routes';
 import { useRecord } from '../../../runtime/useRecords';
 import { SET_LISTS } from '../../../storage/schemas/setList';
+import { MenuButton } from '../../../ui/MenuButton';
 import { Screen } from '../../../ui/Screen';
 import { Column } from '../../../ui/Stack';
 import { useScreenPadding } from '../../../ui/theme';
 import { useActionContext } from '../../library/ui/ActionContext';
-import { MenuButton } from '../../library/ui/MenuButton';
 import { SetListDetail } from './SetListDetail';
 import { showSetListMenu } from './setListMenus';
 

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '../../library/searchText';
+import { normalizeSearchText } from '../../../core/searchText';
 
 export type ColumnRole = 'title' | 'firstPage' | 'lastPage' | 'pageCount' | 'book';
 

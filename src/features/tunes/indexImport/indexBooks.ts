@@ -1,4 +1,4 @@
-import { normalizeSearchText, sortByTitle } from '../../library/searchText';
+import { normalizeSearchText, sortByTitle } from '../../../core/searchText';
 import { isDataRow, type IndexRow } from './indexTable';
 
 export interface IndexBook {

@@ -2,8 +2,7 @@ import { MIB } from '../../../../protocol/units';
 import { UserFacingError } from '../../../core/errors';
 import type { ExternalFile } from '../../../ports/fileExchange';
 import type { FileStore } from '../../../ports/FileStore';
-import { createTemporaryPath } from '../../../storage/filePaths';
-import { discardFile } from '../../library/sweepStorage';
+import { runWithTemporaryFile } from '../../../storage/temporaryFiles';
 import { parseIndexTable, type IndexRow } from './indexTable';
 
 const MAX_INDEX_SIZE_BYTES = 5 * MIB;
@@ -13,16 +12,16 @@ function checkIndexSize(sizeBytes: number): void {
 }
 
 export async function readIndexFile(fileStore: FileStore, file: ExternalFile): Promise<IndexRow[]> {
-  const path = createTemporaryPath();
   try {
     checkIndexSize(file.sizeBytes ?? 0);
-    await fileStore.copyFile(file.handle, path);
-    const sizeBytes = await fileStore.getFileSize(path);
-    if (!sizeBytes) throw new UserFacingError('It is empty.');
-    checkIndexSize(sizeBytes);
-    return parseIndexTable(await fileStore.readFileHeader(path, sizeBytes));
+    return await runWithTemporaryFile(fileStore, async (path) => {
+      await fileStore.copyFile(file.handle, path);
+      const sizeBytes = await fileStore.getFileSize(path);
+      if (!sizeBytes) throw new UserFacingError('It is empty.');
+      checkIndexSize(sizeBytes);
+      return parseIndexTable(await fileStore.readFileHeader(path, sizeBytes));
+    });
   } finally {
-    await discardFile(fileStore, path);
     await file.release?.();
   }
 }

@@ -1,15 +1,15 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { formatCount } from '../../../core/formatting';
+import { SearchIndex } from '../../../core/SearchIndex';
 import type { DocumentRecord } from '../../../storage/schemas/document';
 import type { Tune } from '../../../storage/schemas/tuneList';
 import { AppText } from '../../../ui/AppText';
+import { MenuButton } from '../../../ui/MenuButton';
+import { SearchField } from '../../../ui/SearchField';
 import { SectionHeader } from '../../../ui/SectionHeader';
 import { Row } from '../../../ui/Stack';
 import { SPACING, useScreenPadding } from '../../../ui/theme';
-import { SearchIndex } from '../../library/SearchIndex';
-import { MenuButton } from '../../library/ui/MenuButton';
-import { SearchField } from '../../library/ui/SearchField';
 import { useEntryActions } from '../../library/ui/useEntryActions';
 import { getTuneKey } from '../tuneLists';
 import { TuneRow } from './TuneRow';

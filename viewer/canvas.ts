@@ -1,5 +1,20 @@
+import type { Size } from '../protocol/geometry';
+
 const JPEG_QUALITY = 0.88;
 const MAX_SYNC_ENCODE_PIXEL_COUNT = 512 * 512;
+
+/** A canvas can use the fonts of its `ownerDocument`. */
+export function createCanvasContext(
+  { width, height }: Size,
+  ownerDocument = document,
+): CanvasRenderingContext2D {
+  const canvas = ownerDocument.createElement('canvas');
+  canvas.width = Math.ceil(width);
+  canvas.height = Math.ceil(height);
+  const context = canvas.getContext('2d');
+  if (!context) throw new Error(`No 2d context for a ${canvas.width}x${canvas.height} canvas`);
+  return context;
+}
 
 /** Moves `bitmap` into a new canvas without copying its pixels. */
 export function createBitmapCanvas(bitmap: ImageBitmap): HTMLCanvasElement {

@@ -1,5 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { IconButton } from '../../../ui/IconButton';
+import { IconButton } from './IconButton';
 
 export function MenuButton({ subject, onPress }: { subject: string; onPress?: () => void }) {
   return (

@@ -1,7 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { IconButton } from '../../../ui/IconButton';
-import { TextField } from '../../../ui/TextField';
+import { IconButton } from './IconButton';
+import { TextField } from './TextField';
 
 interface SearchFieldProps {
   placeholder: string;
