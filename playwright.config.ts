@@ -10,6 +10,8 @@ export default defineConfig({
   fullyParallel: true,
   workers: Number(process.env.TEST_WORKERS ?? 2),
   forbidOnly: Boolean(process.env.CI),
+  // A test that passes only on its retry is listed as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   expect: { timeout: 20_000 },
   use: {

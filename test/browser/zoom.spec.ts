@@ -62,7 +62,7 @@ test.describe('scroll mode on a page taller than the screen', () => {
     await expectSharpPage(page, PAGE_HEIGHT);
   });
 
-  test('acceptance check 10: a gesture moves down by half the screen', async ({ page }) => {
+  test('a gesture moves down by half the screen', async ({ page }) => {
     await enableGestures(page);
     await performGesture(page, 'rightWink');
     await pollPageTop(page).toBe(-SCREEN.height / 2);

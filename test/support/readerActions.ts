@@ -45,6 +45,10 @@ type TouchPath = [startX: number, startY: number, endX: number, endY: number];
 
 /** Moves one finger along each path, all at the same time. */
 export async function dragFingers(page: Page, ...paths: TouchPath[]): Promise<void> {
+  // The compositor learns the page's `touch-action` only from a painted frame.
+  await page.evaluate(
+    () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+  );
   const session = await page.context().newCDPSession(page);
   for (const progress of [0, 0.25, 0.5, 0.75, 1]) {
     await session.send('Input.dispatchTouchEvent', {

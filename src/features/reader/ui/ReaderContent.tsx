@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { PageInput } from '../../../../protocol/viewer/messages';
 import { LoadingState } from '../../../ui/Progress';
 import { useColors } from '../../../ui/theme';
+import { TurnSurface } from '../../../ui/TurnSurface';
 import { WebDocumentPane } from '../../web/ui/WebDocumentPane';
 import type { ReadingSession } from '../ReadingSession';
 import type { ReadingState } from '../readingState';
@@ -27,9 +28,14 @@ export function ReaderContent({
   if (content.kind === 'view') return null;
   return (
     <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}>
-      {content.kind === 'loading' && <LoadingState label={`Opening ${item.title}`} />}
-      {content.kind === 'failure' && (
-        <FailureCard key={item.id} session={session} failure={content.failure} />
+      {content.kind !== 'web' && (
+        <TurnSurface onInput={onInput} style={StyleSheet.absoluteFill}>
+          {content.kind === 'failure' ? (
+            <FailureCard key={item.id} session={session} failure={content.failure} />
+          ) : (
+            <LoadingState label={`Opening ${item.title}`} />
+          )}
+        </TurnSurface>
       )}
       {content.kind === 'web' && (
         <WebDocumentPane
