@@ -54,6 +54,7 @@ test.each<[string, Partial<Face>]>([
 
 test.each<[string, Partial<Face>]>([
   ['an uneven blink', { rightEyeOpening: 0.1, leftEyeOpening: 0.4 }],
+  ['an uneven downward glance', { rightEyeOpening: 0.25, leftEyeOpening: 0.65 }],
   ['a wink with the head turned', { ...RIGHT_WINK, yawDeg: 25 }],
   ['a wink with the head lowered', { ...RIGHT_WINK, pitchDeg: 25 }],
   ['a wink on a face elsewhere in the picture', { ...RIGHT_WINK, centerX: 0.4 }],

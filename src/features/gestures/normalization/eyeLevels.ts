@@ -18,6 +18,18 @@ const CLOSURE: Ramp = [0.75, 0.55];
 const NOISE_WEIGHT = 2;
 const MAX_NOISE = 0.2;
 
+/** In a wink, the open eye narrows only along with a squeeze. Without one, the gaze is lowered. */
+const OPEN_EYE_TRUST: Ramp = [0.65, 0.9];
+const SQUEEZE_TRUST: Ramp = [0.05, 0.25];
+
+function getRaisedGazeTrust(eye: Eye, otherEye: Eye, observation: Observation): number {
+  const squeeze = Math.max(eye.squeeze, eye.squeeze - otherEye.squeeze);
+  return Math.max(
+    applyRamp(otherEye.opening / getOpenEyeSize(observation), OPEN_EYE_TRUST),
+    applyRamp(squeeze, SQUEEZE_TRUST),
+  );
+}
+
 /** Compares the eyes with each other: blinking, smiling and looking down narrow both alike. */
 function getWinkLevel(eye: Eye, otherEye: Eye, observation: Observation): number {
   if (eye.opening >= otherEye.opening) return 0;
@@ -32,7 +44,7 @@ function getWinkLevel(eye: Eye, otherEye: Eye, observation: Observation): number
       applyRamp(eye.relativeOpening, CLOSURE);
   const fullContrast = FULL_WINK_CONTRAST * getSpeechFactor(observation);
   const level = applyRamp((contrast - noise) * support, [0, fullContrast]);
-  return level * getUncoveredTrust(eye, otherEye);
+  return level * getRaisedGazeTrust(eye, otherEye, observation) * getUncoveredTrust(eye, otherEye);
 }
 
 export function getEyeLevels(
