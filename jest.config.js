@@ -7,6 +7,8 @@ const logicProject = {
   testMatch: ['**/*.test.ts'],
   // clipper2-ts is published only as an ES module.
   transformIgnorePatterns: ['/node_modules/(?!clipper2-ts/)'],
+  // Global lookups are slow in Jest's sandbox, which matters in per-pixel loops.
+  sandboxInjectedGlobals: ['Math'],
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/adapters/phone/'],
 };
 
