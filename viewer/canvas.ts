@@ -16,9 +16,11 @@ export function createCanvasContext(
   return context;
 }
 
-/** Moves `bitmap` into a new canvas without copying its pixels. */
-export function createBitmapCanvas(bitmap: ImageBitmap): HTMLCanvasElement {
-  const canvas = document.createElement('canvas');
+/** Moves `bitmap` into `canvas` without copying its pixels. */
+export function createBitmapCanvas(
+  bitmap: ImageBitmap,
+  canvas = document.createElement('canvas'),
+): HTMLCanvasElement {
   canvas.width = bitmap.width;
   canvas.height = bitmap.height;
   const context = canvas.getContext('bitmaprenderer', { alpha: false });

@@ -3,7 +3,7 @@ import type { CommandHandlers } from '../../protocol/viewer/commands';
 import type { BackdropRequest, inkCommandSchemas } from '../../protocol/viewer/inkMessages';
 import type { ViewerEvent } from '../../protocol/viewer/messages';
 import type { PageTheme } from '../../protocol/viewer/views';
-import { createCanvasContext, encodeCanvas, releaseCanvas } from '../canvas';
+import { createBitmapCanvas, createCanvasContext, encodeCanvas, releaseCanvas } from '../canvas';
 import type { DocumentSource } from '../DocumentSource';
 import { createPageRegion, type PageRegion } from '../pdf/pageRegion';
 import type { PdfFile } from '../pdf/PdfFile';
@@ -77,7 +77,7 @@ export function createInkLayer({ emitEvent, getDocumentSource, getPdfFile }: Ink
     );
     const canvas = await (textPage
       ? renderTextPage(textPage, region, theme, textOverlay.chapterDocument)
-      : getPdfFile(documentId).renderRegion(region, theme));
+      : getPdfFile(documentId).renderRegion(region, theme).then(createBitmapCanvas));
     const dataUri = await encodeCanvas(canvas);
     releaseCanvas(canvas);
     return { dataUri, bounds: normalizeRect(region.clip, region.pageSize) };

@@ -5,6 +5,7 @@ import type { DocumentEngine, EngineContext } from '../DocumentEngine';
 import type { DocumentSource } from '../DocumentSource';
 import type { Point, Size } from '../../protocol/geometry';
 import { ZoomableScroller } from '../ZoomableScroller';
+import { CanvasPool } from './CanvasPool';
 import { measureView } from './measureView';
 import { PdfFile } from './PdfFile';
 import { PdfWorkerClient } from './PdfWorkerClient';
@@ -22,6 +23,7 @@ function ignoreFailure(): void {}
 
 export class PdfEngine implements DocumentEngine<PdfView> {
   private readonly worker = new PdfWorkerClient();
+  private readonly canvasPool = new CanvasPool();
   private readonly files = new Map<string, PdfFile>();
   private readonly renderQueue = new RenderQueue<RenderedView>();
   private readonly enqueueDisplayTask = createTaskQueue();
@@ -165,7 +167,11 @@ export class PdfEngine implements DocumentEngine<PdfView> {
     signal: AbortSignal,
   ): Promise<RenderedView> {
     const content = { view, file: this.getFile(view.documentId), ink: this.context.ink };
-    const rendered = new RenderedView(content, await measureView(content, targetSize, signal));
+    const rendered = new RenderedView(
+      content,
+      await measureView(content, targetSize, signal),
+      this.canvasPool,
+    );
     await rendered.renderTiles(signal);
     const bottomTile = rendered.layout.tiles[1];
     if (view.kind === 'halves' && bottomTile) {

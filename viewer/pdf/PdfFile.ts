@@ -44,23 +44,14 @@ export class PdfFile {
     return analysis;
   }
 
-  async renderRegion(
-    region: PageRegion,
-    theme: PageTheme,
-    signal?: AbortSignal,
-  ): Promise<HTMLCanvasElement> {
-    return createBitmapCanvas(
-      await this.worker.runOperation(this.source, 'renderRegion', { region, theme }, signal),
-    );
+  renderRegion(region: PageRegion, theme: PageTheme, signal?: AbortSignal): Promise<ImageBitmap> {
+    return this.worker.runOperation(this.source, 'renderRegion', { region, theme }, signal);
   }
 
   async renderPageImage(pageIndex: number, maxSizePx: number): Promise<PageImage> {
     const size = await this.getPageSize(pageIndex);
     const region = createWholePageRegion(pageIndex, size, Math.max(maxSizePx, MIN_RENDER_SIZE_PX));
-    const bitmap = await this.worker.runOperation(this.source, 'renderRegion', {
-      region,
-      theme: 'light',
-    });
+    const bitmap = await this.renderRegion(region, 'light');
     const { width, height } = createWholePageRegion(pageIndex, size, maxSizePx).pageSize;
     const canvas = createBitmapCanvas(
       await createImageBitmap(bitmap, {

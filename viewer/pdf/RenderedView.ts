@@ -1,4 +1,3 @@
-import { releaseCanvas } from '../canvas';
 import { flashElement } from '../continuationMarker';
 import {
   createRect,
@@ -7,6 +6,7 @@ import {
   type Point,
   type Rect,
 } from '../../protocol/geometry';
+import type { CanvasPool } from './CanvasPool';
 import type { ViewContent } from './measureView';
 import { limitRegionPixels } from './pageRegion';
 import type { Tile, ViewLayout } from './viewLayout';
@@ -27,6 +27,7 @@ export class RenderedView {
   constructor(
     private readonly content: ViewContent,
     readonly layout: ViewLayout,
+    private readonly canvasPool: CanvasPool,
   ) {
     this.element.className = 'pdf-view';
   }
@@ -51,7 +52,8 @@ export class RenderedView {
     for (const tile of this.getDetailTiles(visibleRect)) {
       this.detailCanvases.push(...(await this.addTile(tile, signal)));
     }
-    this.detailCanvases.splice(0, staleCount).forEach(releaseCanvas);
+    signal.throwIfAborted();
+    this.canvasPool.releaseCanvases(this.detailCanvases.splice(0, staleCount));
   }
 
   /** `point` is in fractions of the page. */
@@ -71,7 +73,7 @@ export class RenderedView {
 
   dispose(): void {
     this.detailController.abort();
-    this.element.querySelectorAll('canvas').forEach(releaseCanvas);
+    this.canvasPool.releaseCanvases(this.element.querySelectorAll('canvas'));
   }
 
   private getDetailTiles({ x, y, width, height }: Rect): Tile[] {
@@ -98,7 +100,9 @@ export class RenderedView {
   private async addTile(tile: Tile, signal: AbortSignal) {
     const { view, file, ink } = this.content;
     const region = limitRegionPixels(tile.region, MAX_TILE_PIXEL_COUNT);
-    const pageCanvas = await file.renderRegion(region, view.theme, signal);
+    const pageCanvas = this.canvasPool.acquireCanvas(
+      await file.renderRegion(region, view.theme, signal),
+    );
     const inkCanvas = ink.renderPageInk(view.documentId, region, view.theme);
     const canvases = inkCanvas ? ([pageCanvas, inkCanvas] as const) : ([pageCanvas] as const);
     // Percentages let the canvases follow the element's size during a pinch.
