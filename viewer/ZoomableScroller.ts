@@ -16,10 +16,17 @@ interface ScrollerOptions {
   isRightToLeft?: () => boolean;
 }
 
+function setStandby(element: HTMLElement, isStandby: boolean): void {
+  element.classList.toggle('standby', isStandby);
+  element.inert = isStandby;
+  element.ariaHidden = isStandby ? 'true' : null;
+}
+
 /** Displays one fixed-size element, centred, with zooming, scrolling, taps and swipes. */
 export class ZoomableScroller {
   readonly element = document.createElement('div');
   private content: { element: HTMLElement; unzoomedSize: Size } | null = null;
+  private readonly retainedElements = new WeakSet<HTMLElement>();
   private currentZoom = 1;
   private readonly scheduleZoomEnd: () => void;
 
@@ -52,15 +59,29 @@ export class ZoomableScroller {
   /** Keeps the zoom and the horizontal position. `scrollY` is a fraction of the content's height. */
   setContent(element: HTMLElement, unzoomedSize: Size, scrollY: number): void {
     const { scrollLeft } = this.element;
-    if (this.content?.element !== element) this.element.replaceChildren(element);
+    if (this.content?.element !== element) this.clearContent();
+    if (element.parentNode !== this.element) this.element.append(element);
+    setStandby(element, false);
     this.content = { element, unzoomedSize };
     this.applyZoom();
     this.element.scrollTo(scrollLeft, scrollY * unzoomedSize.height * this.zoom);
   }
 
   clearContent(): void {
+    const element = this.content?.element;
+    if (element && this.retainedElements.has(element)) setStandby(element, true);
+    else element?.remove();
     this.content = null;
-    this.element.replaceChildren();
+  }
+
+  /**
+   * Keeps `element` attached but invisible whenever it is not the content, until the caller removes
+   * it. The compositor then receives its canvases now, instead of in the frame of the turn.
+   */
+  retainElement(element: HTMLElement): void {
+    this.retainedElements.add(element);
+    setStandby(element, true);
+    this.element.append(element);
   }
 
   /** Returns the screen's rectangle, in fractions of the content's size. */

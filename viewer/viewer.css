@@ -63,6 +63,17 @@ body {
   overflow: hidden;
 }
 
+.standby {
+  position: absolute;
+  top: 0;
+  width: 8px !important;
+  height: 8px !important;
+  margin: 0 !important;
+  /* The compositor skips a layer that is fully transparent. */
+  opacity: 0.01;
+  image-rendering: pixelated;
+}
+
 .pdf-view > * {
   position: absolute;
 }

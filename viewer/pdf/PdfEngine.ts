@@ -179,6 +179,7 @@ export class PdfEngine implements DocumentEngine<PdfView> {
         this.context.emitEvent({ type: 'splitMoved', pageIndex: view.pageIndex, splitY });
       rendered.element.append(createSplitDivider(bottomTile, reportSplit));
     }
+    this.scroller.retainElement(rendered.element);
     return rendered;
   }
 }

@@ -72,6 +72,7 @@ export class RenderedView {
   }
 
   dispose(): void {
+    this.element.remove();
     this.detailController.abort();
     this.canvasPool.releaseCanvases(this.element.querySelectorAll('canvas'));
   }

@@ -8,6 +8,11 @@ export function readBlobSync(blob: Blob): Uint8Array {
   return new Uint8Array(new FileReaderSync().readAsArrayBuffer(blob));
 }
 
+/** The worker allocates little else, so the garbage collector would let page images pile up. */
+function freeBytes({ buffer }: Uint8Array): void {
+  (buffer as { transfer?: (byteLength: number) => ArrayBuffer }).transfer?.(0);
+}
+
 /** Reads ranges of a Blob. PDFium makes many small reads, and each real read is a slow IPC call. */
 export class BlobReader {
   private readonly blocks = new Map<number, Uint8Array>();
@@ -16,7 +21,9 @@ export class BlobReader {
 
   readInto(target: Uint8Array, position: number): void {
     if (target.length >= BLOCK_SIZE_BYTES) {
-      target.set(readBlobSync(this.blob.slice(position, position + target.length)));
+      const bytes = readBlobSync(this.blob.slice(position, position + target.length));
+      target.set(bytes);
+      freeBytes(bytes);
       return;
     }
     for (let written = 0; written < target.length;) {
@@ -36,8 +43,11 @@ export class BlobReader {
     // A Map iterates in insertion order, so its first key is the least recently used.
     this.blocks.delete(start);
     this.blocks.set(start, block);
-    const [oldestStart = start] = this.blocks.keys();
-    if (this.blocks.size > MAX_CACHED_BLOCKS) this.blocks.delete(oldestStart);
+    for (const [oldestStart, oldestBlock] of this.blocks) {
+      if (this.blocks.size <= MAX_CACHED_BLOCKS) break;
+      this.blocks.delete(oldestStart);
+      freeBytes(oldestBlock);
+    }
     return block;
   }
 }
