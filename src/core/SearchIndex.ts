@@ -1,29 +1,33 @@
 import { normalizeSearchText, sortByNormalizedText } from './searchText';
 
-function hasWordPrefix(text: string, prefix: string): boolean {
-  return text.startsWith(prefix) || text.includes(` ${prefix}`);
+function containsAll(text: string, parts: string[]): boolean {
+  for (const part of parts) if (!text.includes(part)) return false;
+  return true;
 }
 
 /** Finds items by the words of their text, ignoring case, accents, punctuation and word order. */
 export class SearchIndex<Item> {
+  /** Each text starts with a space, so that every word does. */
   private entries: { item: Item; text: string }[];
 
   constructor(items: readonly Item[], getText: (item: Item) => string) {
-    this.entries = items.map((item) => ({ item, text: normalizeSearchText(getText(item)) }));
+    this.entries = items.map((item) => ({ item, text: ` ${normalizeSearchText(getText(item))}` }));
   }
 
   /** Ranks matches at the start of the text first, then at the starts of words, then the rest. */
   static findInIndexes<Item>(indexes: SearchIndex<Item>[], query: string): Item[] {
     const phrase = normalizeSearchText(query);
     const words = phrase.split(' ');
+    const textStart = ` ${phrase}`;
+    const wordStarts = words.map((word) => ` ${word}`);
     const textPrefixMatches: Item[] = [];
     const wordPrefixMatches: Item[] = [];
     const otherMatches: Item[] = [];
     for (const { entries } of indexes) {
       for (const { item, text } of entries) {
-        if (!words.every((word) => text.includes(word))) continue;
-        if (text.startsWith(phrase)) textPrefixMatches.push(item);
-        else if (words.every((word) => hasWordPrefix(text, word))) wordPrefixMatches.push(item);
+        if (!containsAll(text, words)) continue;
+        if (text.startsWith(textStart)) textPrefixMatches.push(item);
+        else if (containsAll(text, wordStarts)) wordPrefixMatches.push(item);
         else otherMatches.push(item);
       }
     }

@@ -57,13 +57,14 @@ export class LibrarySearch {
   }
 
   /** An empty query lists documents and tunes by title, and bookmarks newest first. */
-  findEntries(kinds: LibraryEntry['kind'][], query = ''): LibraryEntry[] {
+  findEntries(kinds: LibraryEntry['kind'][], query = '', maxCount = Infinity): LibraryEntry[] {
     const documents = this.database.getCollection(DOCUMENTS);
     const indexes = kinds.map((kind) => this.indexGetters[kind]());
     const entries: LibraryEntry[] = [];
     for (const { documentId, createEntry } of SearchIndex.findInIndexes(indexes, query)) {
       const document = documents.getRecord(documentId);
       if (document) entries.push(createEntry(document));
+      if (entries.length >= maxCount) break;
     }
     return entries;
   }

@@ -13,6 +13,9 @@ import { EntryRow } from './EntryRow';
 import { useLibrary } from './LibraryContext';
 import { useResultListProps } from './useResultListProps';
 
+/** A single letter matches most of a library. */
+const MAX_RESULT_COUNT = 200;
+
 export function SearchResults({
   query,
   isLoadingTunes,
@@ -27,7 +30,13 @@ export function SearchResults({
   useRecords(DOCUMENTS);
   useRecords(TUNE_LISTS);
   useRecords(BOOKMARKS);
-  const entries = useLibrary().search.findEntries(['document', 'tune', 'bookmark'], query);
+  const entries = useLibrary().search.findEntries(
+    ['document', 'tune', 'bookmark'],
+    query,
+    MAX_RESULT_COUNT,
+  );
+  const countText = formatCount(entries.length, 'result');
+  const title = entries.length === MAX_RESULT_COUNT ? `Best ${countText}` : countText;
 
   if (entries.length === 0) {
     if (isLoadingTunes) return <LoadingState label="Loading tunes" />;
@@ -43,7 +52,7 @@ export function SearchResults({
     <FlatList
       {...listProps}
       data={entries}
-      ListHeaderComponent={<SectionHeader title={formatCount(entries.length, 'result')} />}
+      ListHeaderComponent={<SectionHeader title={title} />}
       contentContainerStyle={{ paddingHorizontal, paddingVertical: SPACING.sm }}
       renderItem={({ item }) => (
         <View style={{ borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.divider }}>
