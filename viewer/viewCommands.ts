@@ -16,6 +16,16 @@ interface Engines {
   epub: DocumentEngine<TextView>;
 }
 
+const FRAME_TIMEOUT_MS = 100;
+
+/** Times out because a hidden page gets no animation frames. */
+function waitForFrame(): Promise<unknown> {
+  return new Promise((resolve) => {
+    requestAnimationFrame(resolve);
+    setTimeout(resolve, FRAME_TIMEOUT_MS);
+  });
+}
+
 /** Routes each view to its engine. The commands run in the order of their arrival. */
 export function createViewCommands(
   engines: Engines,
@@ -66,7 +76,12 @@ export function createViewCommands(
 
   return {
     showView: ({ view, entry }) => enqueueCommand(() => showView(view, entry)),
-    turnView: (params) => enqueueCommand(() => turnView(params)),
+    async turnView(params) {
+      const result = await enqueueCommand(() => turnView(params));
+      // In a browser the app shares this thread, and its reaction would delay the new page's frame.
+      await waitForFrame();
+      return result;
+    },
     prepareViews: ({ views }) => enqueueCommand(() => prepareViews(views)),
     hideView: () => enqueueCommand(() => activateEngine(null)),
   };
