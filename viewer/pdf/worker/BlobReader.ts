@@ -37,6 +37,11 @@ export class BlobReader {
     }
   }
 
+  freeBlocks(): void {
+    this.blocks.forEach(freeBytes);
+    this.blocks.clear();
+  }
+
   private getBlock(start: number): Uint8Array {
     const block =
       this.blocks.get(start) ?? readBlobSync(this.blob.slice(start, start + BLOCK_SIZE_BYTES));

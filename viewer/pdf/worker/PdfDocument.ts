@@ -18,6 +18,7 @@ export class PdfDocument {
   /** PDFium treats a failed read as a missing object, and would draw the page without it. */
   hasReadFailed = false;
   private readonly blob: Blob;
+  private readonly reader: BlobReader;
   private readonly readCallback: number;
   private readonly fileAccess: number;
 
@@ -26,10 +27,13 @@ export class PdfDocument {
     { blob, password }: DocumentSource,
   ) {
     this.blob = blob;
-    const reader = new BlobReader(blob);
+    this.reader = new BlobReader(blob);
     this.readCallback = pdfium.runtime.addFunction((_context, position, pointer, byteCount) => {
       try {
-        reader.readInto(pdfium.runtime.HEAPU8.subarray(pointer, pointer + byteCount), position);
+        this.reader.readInto(
+          pdfium.runtime.HEAPU8.subarray(pointer, pointer + byteCount),
+          position,
+        );
         this.bytesRead += byteCount;
         return 1;
       } catch {
@@ -73,6 +77,7 @@ export class PdfDocument {
 
   close(): void {
     if (this.handle !== 0) this.pdfium.api.FPDF_CloseDocument(this.handle);
+    this.reader.freeBlocks();
     this.pdfium.freeMemory(this.fileAccess);
     this.pdfium.runtime.removeFunction(this.readCallback);
   }

@@ -11,21 +11,10 @@ const OPAQUE_WHITE = 0xffffffff;
 /** How long PDFium runs before the worker checks its messages for a cancellation. */
 const TIME_SLICE_MS = 15;
 
-/** Unlike a timer, a message has no minimum delay. */
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => {
-    const { port1, port2 } = new MessageChannel();
-    port1.onmessage = () => {
-      port1.close();
-      resolve();
-    };
-    port2.postMessage(null);
-  });
-}
-
 /** Renders one page region at a time, in slices, so that a more urgent render can cancel it. */
 export class Rasterizer {
   private readonly pauseHandler: number;
+  private readonly yieldChannel = new MessageChannel();
   private sliceDeadlineMs = 0;
   private buffer = { pointer: 0, byteCount: 0 };
 
@@ -69,7 +58,7 @@ export class Rasterizer {
         this.pauseHandler,
       );
       while (status === FPDF_RENDER_TOBECONTINUED) {
-        await yieldToEventLoop();
+        await this.yieldToEventLoop();
         signal.throwIfAborted();
         this.startTimeSlice();
         status = api.FPDF_RenderPage_Continue(page, this.pauseHandler);
@@ -83,6 +72,14 @@ export class Rasterizer {
       new Uint8ClampedArray(runtime.HEAPU8.buffer, pointer, byteCount),
       clip.width,
     );
+  }
+
+  /** Unlike a timer, a message has no minimum delay. */
+  private yieldToEventLoop(): Promise<unknown> {
+    return new Promise((resolve) => {
+      this.yieldChannel.port1.onmessage = resolve;
+      this.yieldChannel.port2.postMessage(null);
+    });
   }
 
   private startTimeSlice(): void {
