@@ -1,4 +1,4 @@
-import { DOCUMENTS, type DocumentRecord } from '../../storage/schemas/document';
+import { DOCUMENTS } from '../../storage/schemas/document';
 import type { ReadingPosition } from '../../storage/schemas/readingPosition';
 import { selectRecentDocuments } from '../library/documentOrder';
 import { DocumentPool, type PoolDependencies } from './DocumentPool';
