@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
@@ -26,6 +27,7 @@ const SortableItems = lazy(async () => ({
 /** The items of one set list, under the buttons that play it. */
 export function SetListDetail({ setListId }: { setListId: string }) {
   const { database, dialogs, navigation } = useActionContext();
+  const isFocused = useIsFocused();
   const allItems = useRecords(SET_LIST_ITEMS);
   const items = useMemo(() => selectSetListItems(allItems, setListId), [allItems, setListId]);
   const progress = useRecords(SET_LIST_PROGRESS).find(({ id }) => id === setListId);
@@ -85,7 +87,8 @@ export function SetListDetail({ setListId }: { setListId: string }) {
         </AppText>
       )}
       <Suspense fallback={<LoadingState label="Loading items" />}>
-        <SortableItems key={setListId} items={items} />
+        {/* The list requests a frame 60 times a second, which under the Reader delays each turn. */}
+        {isFocused && <SortableItems key={setListId} items={items} />}
       </Suspense>
     </Column>
   );
