@@ -75,8 +75,10 @@ test('an update waits until the app has been closed', async ({ page, context }) 
 
   await publishUpdate();
   const registration = await page.evaluateHandle(() => navigator.serviceWorker.ready);
-  await registration.evaluate((value) => value.update());
-  await expect.poll(() => registration.evaluate(({ waiting }) => waiting?.state)).toBe('installed');
+  // The browser merges a check into one that is already running, which may predate the release.
+  const checkForUpdate = () =>
+    registration.evaluate(async (value) => (await value.update()).waiting?.state);
+  await expect.poll(checkForUpdate, { timeout: 70_000 }).toBe('installed');
   await page.keyboard.press('ArrowRight');
   await expectPage(page, 2, 3);
 
