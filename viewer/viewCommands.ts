@@ -74,14 +74,16 @@ export function createViewCommands(
     return null;
   }
 
+  async function runDisplayCommand<Result>(command: () => Promise<Result>): Promise<Result> {
+    const result = await enqueueCommand(command);
+    // In a browser the app shares this thread, and its reaction would delay the new page's frame.
+    await waitForFrame();
+    return result;
+  }
+
   return {
-    showView: ({ view, entry }) => enqueueCommand(() => showView(view, entry)),
-    async turnView(params) {
-      const result = await enqueueCommand(() => turnView(params));
-      // In a browser the app shares this thread, and its reaction would delay the new page's frame.
-      await waitForFrame();
-      return result;
-    },
+    showView: ({ view, entry }) => runDisplayCommand(() => showView(view, entry)),
+    turnView: (params) => runDisplayCommand(() => turnView(params)),
     prepareViews: ({ views }) => enqueueCommand(() => prepareViews(views)),
     hideView: () => enqueueCommand(() => activateEngine(null)),
   };

@@ -69,7 +69,8 @@ body {
   width: 8px !important;
   height: 8px !important;
   margin: 0 !important;
-  /* The compositor skips a layer that is fully transparent. */
+  /* The compositor skips a layer that is hidden or fully transparent. */
+  visibility: visible;
   opacity: 0.01;
   image-rendering: pixelated;
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AnnotateScreen } from '../features/annotations/ui/AnnotateScreen';
 import { ReaderScreen } from '../features/reader/ui/ReaderScreen';
-import { useRecentScorePreloading } from '../features/reader/ui/preloading';
+import { useDocumentPool } from '../features/reader/ui/useDocumentPool';
 import type { StackParams } from '../runtime/routes';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { Column } from '../ui/Stack';
@@ -23,8 +23,9 @@ function findRoute<Name extends keyof StackParams>(routes: ViewerLayerProps['rou
 }
 
 /**
- * Draws the Reader and Annotate routes above the stack, on top of the app's one viewer. A WebView
- * cannot move between parents, so a viewer inside a screen would restart its engines on each open.
+ * Draws the Reader and Annotate routes on top of the app's one viewer. A WebView cannot move between
+ * parents, so a viewer inside a screen would restart its engines on each open. The other screens
+ * only cover it: it keeps its size, runs import commands, and hands pages to the compositor ahead.
  */
 export function ViewerLayer({ routes, children }: ViewerLayerProps) {
   const { services, viewer } = useRuntime();
@@ -35,20 +36,16 @@ export function ViewerLayer({ routes, children }: ViewerLayerProps) {
   const focusedRouteName = routes.at(-1)?.name;
   const isReaderFocused = focusedRouteName === 'Reader';
   const isVisible = isReaderFocused || focusedRouteName === 'Annotate';
-  useRecentScorePreloading(readerRoute === undefined);
+  const setListId = findRoute(routes, 'SetListDetail')?.params.setListId;
+  const documents = useDocumentPool(readerRoute !== undefined, setListId);
 
   return (
     <>
-      {children}
       <View
         role="main"
         aria-hidden={!isVisible}
         collapsable={false}
-        style={[
-          StyleSheet.absoluteFill,
-          { backgroundColor: colors.background },
-          !isVisible && styles.hidden,
-        ]}
+        style={StyleSheet.absoluteFill}
       >
         <SafeAreaView style={styles.fill}>
           <Column fill>
@@ -59,6 +56,7 @@ export function ViewerLayer({ routes, children }: ViewerLayerProps) {
               <ReaderScreen
                 key={readerRoute.key}
                 params={readerRoute.params}
+                documents={documents}
                 isFocused={isReaderFocused}
               />
             )}
@@ -67,6 +65,13 @@ export function ViewerLayer({ routes, children }: ViewerLayerProps) {
             )}
           </Column>
         </SafeAreaView>
+      </View>
+      <View
+        aria-hidden={isVisible}
+        collapsable={false}
+        style={[styles.fill, { backgroundColor: colors.background }, isVisible && styles.hidden]}
+      >
+        {children}
       </View>
     </>
   );
@@ -79,6 +84,5 @@ export function ViewerRoutePlaceholder() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  // Transparent instead of unmounted, so that the viewer keeps its size and runs import commands.
   hidden: { opacity: 0, pointerEvents: 'none' },
 });

@@ -4,7 +4,6 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CloudProvider } from '../features/cloud/ui/CloudProvider';
 import { GestureProvider } from '../features/gestures/ui/GestureProvider';
 import { LibraryProvider } from '../features/library/ui/LibraryProvider';
-import { PreloadProvider } from '../features/reader/ui/preloading';
 import { RuntimeContext } from '../runtime/RuntimeContext';
 import type { Services } from '../runtime/Services';
 import { ColorSchemeProvider } from '../ui/colorScheme';
@@ -34,9 +33,7 @@ export function createApp(services: Services): ComponentType {
                   <CloudProvider>
                     <GestureProvider>
                       <LibraryProvider>
-                        <PreloadProvider>
-                          <AppNavigator />
-                        </PreloadProvider>
+                        <AppNavigator />
                       </LibraryProvider>
                     </GestureProvider>
                   </CloudProvider>

@@ -1,8 +1,10 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../protocol/units';
 
+const COUNT_FORMAT = new Intl.NumberFormat('en-US');
+
 /** Formats a count with its noun: "1 page", "2,000 pages". */
 export function formatCount(count: number, singularNoun: string): string {
-  return `${count.toLocaleString('en-US')} ${singularNoun}${count === 1 ? '' : 's'}`;
+  return `${COUNT_FORMAT.format(count)} ${singularNoun}${count === 1 ? '' : 's'}`;
 }
 
 const DATE_FORMAT = new Intl.DateTimeFormat(undefined, {

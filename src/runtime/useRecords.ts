@@ -1,16 +1,14 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useSyncExternalStore } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 import type {
   CollectionDefinition,
   SettingsDefinition,
   StoredRecord,
 } from '../storage/collectionDefinition';
 import { getSettings, type SettingsValues } from '../storage/settings';
+import { useAppNavigation } from './routes';
 import { useRuntime } from './RuntimeContext';
 
 // These hooks read collections that are already loaded, at start-up or with `loadCollection`.
-
-const subscribeToNothing = () => () => undefined;
 
 /**
  * Updates only while the screen is focused. Each page turn saves a document record, and a covered
@@ -20,7 +18,21 @@ export function useRecords<Value extends StoredRecord>(
   definition: CollectionDefinition<Value>,
 ): readonly Value[] {
   const collection = useRuntime().database.getCollection(definition);
-  const subscribe = useIsFocused() ? collection.subscribe : subscribeToNothing;
+  const navigation = useAppNavigation();
+  // Unlike `useIsFocused`, this does not render the screen again when the Reader covers it.
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const unsubscribeFromFocus = navigation.addListener('focus', onChange);
+      const unsubscribeFromRecords = collection.subscribe(() => {
+        if (navigation.isFocused()) onChange();
+      });
+      return () => {
+        unsubscribeFromFocus();
+        unsubscribeFromRecords();
+      };
+    },
+    [navigation, collection],
+  );
   return useSyncExternalStore(subscribe, collection.getRecords);
 }
 

@@ -28,9 +28,6 @@ export class SavedInk {
   updatePages(documentId: string, pages: SavedPage[]): void {
     const pagesById = new Map(this.listPages(documentId).map((page) => [page.annotationId, page]));
     for (const page of pages) {
-      // A page that is sent again unchanged keeps its revision, and so its rendered views.
-      const { revision, ...knownPage } = pagesById.get(page.annotationId) ?? {};
-      if (revision && JSON.stringify(knownPage) === JSON.stringify(page)) continue;
       pagesById.set(page.annotationId, { ...page, revision: ++this.lastRevision });
     }
     this.pagesByDocumentId.set(documentId, [...pagesById.values()].filter(hasMarkings));

@@ -5,8 +5,9 @@ import { createEmitter, type Unsubscribe } from '../../core/emitter';
 import { createStore, type Store } from '../../core/store';
 import type { TurnOutcome } from '../../core/TurnOutcome';
 import type { ViewerClient } from '../../core/ViewerClient';
+import type { Database } from '../../storage/Database';
 import type { ReadingPosition } from '../../storage/schemas/readingPosition';
-import { DocumentPool, type PoolDependencies } from './DocumentPool';
+import type { DocumentPool } from './DocumentPool';
 import { ProgressRecorder } from './ProgressRecorder';
 import type { ReadingItem, ReadingPlan } from './readingItem';
 import { createWebContent, isAtLastPdfView, type ReadingState } from './readingState';
@@ -19,7 +20,10 @@ import {
 } from './ViewSequence';
 import type { ReadingEnvironment } from './viewSteps';
 
-interface SessionDependencies extends PoolDependencies {
+interface SessionDependencies {
+  database: Database;
+  viewer: ViewerClient;
+  documents: DocumentPool;
   getEnvironment: () => ReadingEnvironment;
   onSaveError: (error: unknown) => void;
 }
@@ -62,7 +66,7 @@ export class ReadingSession {
     readonly plan: ReadingPlan,
     private readonly dependencies: SessionDependencies,
   ) {
-    const { database, viewer, getEnvironment, onSaveError } = dependencies;
+    const { database, viewer, documents, getEnvironment, onSaveError } = dependencies;
     const itemIndex = plan.startItemIndex;
     this.viewer = viewer;
     this.state = createStore<ReadingState>({
@@ -72,11 +76,11 @@ export class ReadingSession {
       cursor: null,
       position: null,
     });
-    this.documents = new DocumentPool(dependencies);
+    this.documents = documents;
+    documents.closeStaleDocuments();
     this.progress = new ProgressRecorder(database, plan.setListId, onSaveError);
-    this.sequence = new ViewSequence(plan.items, database, this.documents, getEnvironment);
+    this.sequence = new ViewSequence(plan.items, database, documents, getEnvironment);
     this.unsubscribeFromRestarts = viewer.subscribeToRestarts(() => {
-      this.documents.forgetDocuments();
       this.hasViewerRestarted = true;
       void this.runOperation(() => Promise.resolve());
     });
@@ -126,7 +130,7 @@ export class ReadingSession {
     this.isClosed = true;
     this.unsubscribeFromRestarts();
     this.viewer.postCommand('hideView', {});
-    this.documents.closeOtherDocuments([]);
+    this.documents.forgetPasswords();
   }
 
   private isOnLastItem(): boolean {

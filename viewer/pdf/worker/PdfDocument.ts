@@ -1,7 +1,7 @@
 import { ViewerError, type ViewerErrorCode } from '../../../protocol/viewer/ViewerError';
 import type { DocumentSource } from '../../DocumentSource';
 import type { Size } from '../../../protocol/geometry';
-import { BlobReader, readBlobSync } from './BlobReader';
+import { BlobReader } from './BlobReader';
 import { isTruncated } from './isTruncated';
 import type { Pdfium } from './pdfium';
 
@@ -55,7 +55,12 @@ export class PdfDocument {
   }
 
   getPageCount(): number {
-    if (isTruncated(this.blob.size, (start, end) => readBlobSync(this.blob.slice(start, end)))) {
+    const readRange = (start: number, end: number) => {
+      const bytes = new Uint8Array(end - start);
+      this.reader.readInto(bytes, start);
+      return bytes;
+    };
+    if (isTruncated(this.blob.size, readRange)) {
       throw new ViewerError('corruptFile', 'An object follows the last startxref');
     }
     return this.pdfium.api.FPDF_GetPageCount(this.handle);

@@ -50,7 +50,8 @@ export class PdfService {
     renderRegion: async (document, { region, theme }, signal) => {
       const image = await this.rasterizer.renderRegion(document, region, signal);
       applyTheme(image.data, theme);
-      return createImageBitmap(image);
+      // Every pixel is opaque, so premultiplying would only take time.
+      return createImageBitmap(image, { premultiplyAlpha: 'none' });
     },
   };
 

@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
-import { memo, useEffect, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import type { DocumentRecord } from '../../../storage/schemas/document';
 import { Icon } from '../../../ui/Icon';
@@ -19,12 +19,10 @@ function useThumbnailUri({
 }: DocumentRecord): string | undefined {
   const { thumbnails } = useLibrary();
   const [loaded, setLoaded] = useState({ id, uri: thumbnails.getLoadedThumbnail(id) });
-  // A covered screen renders no thumbnails, which would take the engine from the Reader.
-  const isFocused = useIsFocused();
   const isLoaded = loaded.id === id && loaded.uri !== undefined;
 
-  useEffect(() => {
-    if (isLoaded || !isFocused) return;
+  const startLoading = useCallback(() => {
+    if (isLoaded) return;
     const controller = new AbortController();
     thumbnails.loadThumbnail({ id, type, localPath, needsPassword }, controller.signal).then(
       (uri) => {
@@ -33,7 +31,9 @@ function useThumbnailUri({
       (error: unknown) => console.warn(`Loading the thumbnail of document ${id} failed`, error),
     );
     return () => controller.abort();
-  }, [thumbnails, isLoaded, isFocused, id, type, localPath, needsPassword]);
+  }, [thumbnails, isLoaded, id, type, localPath, needsPassword]);
+  // A covered screen renders no thumbnails, which would take the engine from the Reader.
+  useFocusEffect(startLoading);
 
   return isLoaded ? loaded.uri : thumbnails.getLoadedThumbnail(id);
 }

@@ -3,7 +3,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { Keyboard } from 'react-native';
 import type { Bookmark } from '../../../storage/schemas/bookmark';
 import type { DocumentRecord } from '../../../storage/schemas/document';
-import { useOpenDocument } from '../../reader/ui/preloading';
 import { useBookmarkActions } from '../../reader/ui/useBookmarkActions';
 import { showTuneMenu } from '../../tunes/ui/tuneMenu';
 import { describeEntry, getEntryPosition, type LibraryEntry } from '../libraryEntries';
@@ -12,12 +11,14 @@ import { askToDeleteDocument, showDocumentMenu } from './documentMenu';
 
 export function useEntryActions() {
   const context = useActionContext();
-  const openDocument = useOpenDocument();
   const { editLabel, removeBookmark } = useBookmarkActions();
 
   function openEntry(entry: LibraryEntry): void {
     Keyboard.dismiss();
-    void openDocument(entry.document, getEntryPosition(entry));
+    context.navigation.navigate('Reader', {
+      documentId: entry.document.id,
+      position: getEntryPosition(entry),
+    });
   }
 
   function showBookmarkMenu(title: string, bookmark: Bookmark): void {

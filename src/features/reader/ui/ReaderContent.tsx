@@ -8,6 +8,10 @@ import type { ReadingSession } from '../ReadingSession';
 import type { ReadingState } from '../readingState';
 import { FailureCard } from './FailureCard';
 import { useDisplaySettings } from './useDisplaySettings';
+import { useHasElapsed } from './useHasElapsed';
+
+/** Most pages appear sooner, and a spinner before them would only flash. */
+const SPINNER_DELAY_MS = 600;
 
 interface ReaderContentProps {
   session: ReadingSession;
@@ -25,7 +29,8 @@ export function ReaderContent({
 }: ReaderContentProps) {
   const colors = useColors();
   const [{ isReadingView }] = useDisplaySettings(item.documentId);
-  if (content.kind === 'view') return null;
+  const isOpeningSlow = useHasElapsed(SPINNER_DELAY_MS);
+  if (content.kind === 'view' || (content.kind === 'loading' && !isOpeningSlow)) return null;
   return (
     <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}>
       {content.kind !== 'web' && (

@@ -6,14 +6,20 @@ import { useRuntime } from '../../../runtime/RuntimeContext';
 import { useWakeLock } from '../../../runtime/useWakeLock';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
+import type { DocumentPool } from '../DocumentPool';
 import type { ReadingPlan } from '../readingItem';
 import { ReaderOverlay } from './ReaderOverlay';
 import { useReadingEnvironment } from './useReadingEnvironment';
 import { planReading, useReadingSession } from './useReadingSession';
 
-function PlanReader({ plan, isFocused }: { plan: ReadingPlan; isFocused: boolean }) {
+interface ReaderProps {
+  documents: DocumentPool;
+  isFocused: boolean;
+}
+
+function PlanReader({ plan, documents, isFocused }: ReaderProps & { plan: ReadingPlan }) {
   const [isRecordingOrder, setIsRecordingOrder] = useState(false);
-  const session = useReadingSession(plan, useReadingEnvironment(isRecordingOrder));
+  const session = useReadingSession(plan, documents, useReadingEnvironment(isRecordingOrder));
   useWakeLock(true);
   if (!session) return null;
   return (
@@ -27,11 +33,11 @@ function PlanReader({ plan, isFocused }: { plan: ReadingPlan; isFocused: boolean
 }
 
 /** Everything that the Reader draws on top of the viewer. */
-export function ReaderScreen({ params, isFocused }: { params: ReaderParams; isFocused: boolean }) {
+export function ReaderScreen({ params, ...props }: ReaderProps & { params: ReaderParams }) {
   const { database } = useRuntime();
   const navigation = useAppNavigation();
   const plan = useMemo(() => planReading(database, params), [database, params]);
-  if (plan) return <PlanReader plan={plan} isFocused={isFocused} />;
+  if (plan) return <PlanReader plan={plan} {...props} />;
   return (
     <View style={StyleSheet.absoluteFill}>
       <EmptyState

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { describeError } from '../../../core/errors';
 import type { ReaderParams } from '../../../runtime/routes';
 import { useRuntime } from '../../../runtime/RuntimeContext';
@@ -6,10 +6,14 @@ import type { Database } from '../../../storage/Database';
 import { DISPLAY_SETTINGS } from '../../../storage/schemas/displaySettings';
 import { DOCUMENTS } from '../../../storage/schemas/document';
 import { useDialogs, type DialogController } from '../../../ui/dialogs/DialogController';
+import type { DocumentPool } from '../DocumentPool';
 import { planDocument, planSetList, type ReadingPlan } from '../readingItem';
 import { ReadingSession } from '../ReadingSession';
 import type { ReadingEnvironment } from '../viewSteps';
 import { askForPassword } from './askForPassword';
+
+/** A page that is preloaded, or quick to render, is on the screen by then. */
+const FIRST_VIEW_TIMEOUT_MS = 150;
 
 export function planReading(database: Database, params: ReaderParams): ReadingPlan | null {
   return 'setListId' in params
@@ -31,23 +35,29 @@ async function startSession(
   await session.refreshView();
 }
 
-/** Runs a session for `plan`, and keeps its view in line with the settings and the environment. */
+/**
+ * Runs a session for `plan`, and keeps its view in line with the settings and the environment.
+ * Returns `null` until the first view or a timeout, so that mounting controls does not delay it.
+ */
 export function useReadingSession(
   plan: ReadingPlan,
+  documents: DocumentPool,
   environment: ReadingEnvironment,
 ): ReadingSession | null {
-  const { database, viewer, services } = useRuntime();
+  const { database, viewer } = useRuntime();
   const dialogs = useDialogs();
   const [session, setSession] = useState<ReadingSession | null>(null);
   const getEnvironment = useEffectEvent(() => environment);
-  const refreshView = useEffectEvent(() => void session?.refreshView());
+  const sessionRef = useRef<ReadingSession>(null);
+
+  useEffect(() => void sessionRef.current?.refreshView(), [environment]);
 
   useEffect(() => {
     let hasReportedSaveError = false;
     const newSession = new ReadingSession(plan, {
       database,
       viewer,
-      fileStore: services.fileStore,
+      documents,
       getEnvironment: () => getEnvironment(),
       onSaveError(error) {
         // Once and briefly, because the message covers the music.
@@ -56,21 +66,23 @@ export function useReadingSession(
         hasReportedSaveError = true;
       },
     });
-    const unsubscribe = database.subscribeToCommits((writes) => {
+    const unsubscribeFromCommits = database.subscribeToCommits((writes) => {
       if (writes.some(({ definition }) => definition === DISPLAY_SETTINGS))
         void newSession.refreshView();
     });
-    setSession(newSession);
+    const timer = setTimeout(() => setSession(newSession), FIRST_VIEW_TIMEOUT_MS);
+    const unsubscribeFromState = newSession.state.subscribe(() => setSession(newSession));
+    sessionRef.current = newSession;
     dialogs.isUninterruptible.setState(true);
     void startSession(newSession, database, dialogs);
     return () => {
-      unsubscribe();
+      clearTimeout(timer);
+      unsubscribeFromState();
+      unsubscribeFromCommits();
       newSession.close();
       dialogs.isUninterruptible.setState(false);
     };
-  }, [plan, database, viewer, services, dialogs]);
-
-  useEffect(() => refreshView(), [environment]);
+  }, [plan, database, viewer, documents, dialogs]);
 
   return session;
 }
