@@ -1,5 +1,6 @@
 import { PendingRequests } from '../../../../protocol/pendingRequests';
 import type { FaceLandmarks } from '../../common/face/landmarkMapping';
+import type { CameraFrame } from './worker/FrameDecoder';
 import type { LandmarkReply, WorkerMessage } from './worker/messages';
 
 const WORKER_URL = '/face/worker.js';
@@ -10,7 +11,7 @@ export class LandmarkWorker {
   private worker: Worker | null = null;
 
   /** Follows one face through consecutive frames. Takes ownership of `frame`. */
-  findLandmarks(frame: ImageBitmap, timestamp: number): Promise<FaceLandmarks | null> {
+  findLandmarks(frame: CameraFrame, timestamp: number): Promise<FaceLandmarks | null> {
     return this.requests.addRequest((requestId) => {
       const message: WorkerMessage = { type: 'findLandmarks', requestId, timestamp, frame };
       this.worker ??= this.startWorker();

@@ -1,4 +1,5 @@
 import type { CameraFailure } from '../../../ports/FaceTracker';
+import type { CameraFrame } from './worker/FrameDecoder';
 
 /** At 1280 px, a face two metres from a laptop's camera is still about 80 px wide. */
 const VIDEO_CONSTRAINTS: MediaTrackConstraints = {
@@ -56,4 +57,22 @@ export function watchVideoFrames(
     watchVideoFrames(video, signal, onFrame);
     onFrame(captureTime ?? now);
   });
+}
+
+/** `copyTo` ignores the orientation, and Safari ignores the requested format. */
+function canCopyAsRgba(frame: VideoFrame & { rotation?: number; flip?: boolean }): boolean {
+  const { format, rotation, flip, visibleRect } = frame;
+  if (format === null || visibleRect === null || rotation !== 0 || flip) return false;
+  return frame.allocationSize({ format: 'RGBA' }) === visibleRect.width * visibleRect.height * 4;
+}
+
+/**
+ * Returns the current frame, as a VideoFrame if the worker can read one. Without a GPU, Chromium
+ * converts a video to a bitmap on the main thread, and caches a copy of its last 1,000 frames.
+ */
+export async function captureFrame(video: HTMLVideoElement): Promise<CameraFrame> {
+  const frame = 'VideoFrame' in window ? new VideoFrame(video) : null;
+  if (frame && canCopyAsRgba(frame)) return frame;
+  frame?.close();
+  return createImageBitmap(video);
 }

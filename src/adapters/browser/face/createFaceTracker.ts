@@ -7,7 +7,7 @@ import type {
   FaceTracker,
 } from '../../../ports/FaceTracker';
 import { measureLandmarks } from '../../common/face/landmarkMapping';
-import { getCameraFailure, openCamera, watchVideoFrames } from './camera';
+import { captureFrame, getCameraFailure, openCamera, watchVideoFrames } from './camera';
 import { FrameScheduler } from './FrameScheduler';
 import { LandmarkWorker } from './LandmarkWorker';
 
@@ -36,7 +36,7 @@ function startCapture(
   async function processFrame(video: HTMLVideoElement, timestamp: number): Promise<void> {
     if (!scheduler.acceptFrame(timestamp, { isBusy })) return;
     isBusy = true;
-    const frame = await createImageBitmap(video);
+    const frame = await captureFrame(video);
     if (signal.aborted) {
       frame.close();
       return;

@@ -1,7 +1,7 @@
 /** Just under the interval of 10 fps, so that every frame rate gives about the same samples. */
 const SAMPLE_INTERVAL_MS = 90;
 
-export function getQuantile(values: readonly number[], quantile: number): number {
+export function getQuantile(values: ArrayLike<number>, quantile: number): number {
   return Float64Array.from(values).sort()[Math.floor(quantile * values.length)] ?? 0;
 }
 

@@ -1,63 +1,64 @@
 import { createTaskQueue } from '../../../../../protocol/taskQueue';
-import { createFaceDetector, type DetectedFace } from './faceDetector';
+import type { FaceLandmarks } from '../../../common/face/landmarkMapping';
+import { CropTracker } from './CropTracker';
 import { FaceFollower } from './FaceFollower';
+import { startModel } from './faceModel';
+import { FrameDecoder, type Picture } from './FrameDecoder';
 import { loadFaceMesh } from './loadFaceMesh';
+import { locateFace, type DetectedFace } from './locateFace';
 import type { LandmarkReply, LandmarkRequest, WorkerMessage } from './messages';
-import { RecentFrames, type Exposure } from './RecentFrames';
+import { RegionReader } from './RegionReader';
+
+type FindLandmarks = (request: LandmarkRequest) => Promise<FaceLandmarks | null>;
+
+const SCAN_SIZE_PX = 384;
 
 /** A model instance remembers where its faces were, so each kind of input needs its own. */
-async function loadDetectors() {
+async function loadModels() {
   const FaceMesh = loadFaceMesh();
-  const createCropDetector = (isMirrored: boolean) =>
-    createFaceDetector(new FaceMesh(), {
-      modelOptions: { refineLandmarks: true },
-      inputSize: 256,
-      isMirrored,
-      isFaceCrop: true,
-    });
-  const detectPlain = await createCropDetector(false);
-  const detectMirrored = await createCropDetector(true);
-  const scanRegion = await createFaceDetector(new FaceMesh(), {
-    modelOptions: { maxNumFaces: 4 },
-    inputSize: 384,
-  });
-
-  // The model reads the two sides of a face differently. With every second crop mirrored, that
-  // bias cancels when consecutive readings are averaged.
-  let cropCount = 0;
-  const trackFace: typeof detectPlain = (frame, region) =>
-    (cropCount++ % 2 === 0 ? detectPlain : detectMirrored)(frame, region);
-  return { trackFace, scanRegion };
+  return {
+    plain: await startModel(new FaceMesh(), { refineLandmarks: true }),
+    mirrored: await startModel(new FaceMesh(), { refineLandmarks: true, selfieMode: true }),
+    scanning: await startModel(new FaceMesh(), { maxNumFaces: 4 }),
+  };
 }
 
-const detectors = loadDetectors();
+const modelsPromise = loadModels();
 const enqueueTask = createTaskQueue();
-const recentFrames = new RecentFrames();
-let follower: FaceFollower<Exposure, DetectedFace> | null = null;
+let findLandmarks: FindLandmarks | null = null;
 
-async function answerRequest({
-  requestId,
-  timestamp,
-  frame,
-}: LandmarkRequest): Promise<LandmarkReply> {
+/** The returned function holds all pixels and positions that are kept of one camera stream. */
+async function startStream(): Promise<FindLandmarks> {
+  const models = await modelsPromise;
+  const decoder = new FrameDecoder();
+  const cropTracker = new CropTracker(models);
+  const scanReader = new RegionReader(SCAN_SIZE_PX);
+  const follower = new FaceFollower<Picture, DetectedFace>(
+    (picture, region) => cropTracker.trackFace(picture, region),
+    async (picture, region) => {
+      const faces = await models.scanning(await scanReader.readRegion(picture, region));
+      return faces.map((points) => locateFace(points, region, picture));
+    },
+  );
+  return async ({ frame, timestamp }) =>
+    (await follower.findFace(await decoder.decodeFrame(frame), timestamp))?.landmarks ?? null;
+}
+
+async function answerRequest(request: LandmarkRequest): Promise<LandmarkReply> {
+  const { requestId, frame } = request;
   try {
-    const { trackFace, scanRegion } = await detectors;
-    follower ??= new FaceFollower(trackFace, scanRegion);
-    const face = await follower.findFace(recentFrames.addFrame(frame, timestamp), timestamp);
-    return { requestId, landmarks: face?.landmarks ?? null };
+    findLandmarks ??= await startStream();
+    return { requestId, landmarks: await findLandmarks(request) };
   } catch (error) {
     return { requestId, error: String(error) };
+  } finally {
+    frame.close();
   }
-}
-
-function endStream(): void {
-  follower = null;
-  recentFrames.closeFrames();
 }
 
 addEventListener('message', ({ data }: MessageEvent<WorkerMessage>) => {
   void enqueueTask(async () => {
-    if (data.type === 'endStream') endStream();
+    if (data.type === 'endStream') findLandmarks = null;
     else postMessage(await answerRequest(data));
   });
 });

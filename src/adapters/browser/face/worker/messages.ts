@@ -1,11 +1,12 @@
 import type { FaceLandmarks } from '../../../common/face/landmarkMapping';
+import type { CameraFrame } from './FrameDecoder';
 
 export interface LandmarkRequest {
   type: 'findLandmarks';
   requestId: number;
   timestamp: number;
   /** Transferred to the worker, which closes it. */
-  frame: ImageBitmap;
+  frame: CameraFrame;
 }
 
 export type WorkerMessage = LandmarkRequest | { type: 'endStream' };

@@ -14,6 +14,13 @@ export interface Region {
 const TILE_FRACTION = 3 / 8;
 /** The overlap is wider than any face that the search of the whole frame can miss. */
 const MAX_TILE_STRIDE = 0.6;
+/** The largest difference in position or size between two near regions, as a fraction of the size. */
+const NEAR_TOLERANCE = 0.08;
+
+export function isNearRegion(first: Region, second: Region): boolean {
+  const distance = Math.hypot(first.centerX - second.centerX, first.centerY - second.centerY);
+  return Math.max(distance, Math.abs(first.size - second.size)) <= NEAR_TOLERANCE * second.size;
+}
 
 export function getFrameRegion({ width, height }: FrameSize): Region {
   return { centerX: width / 2, centerY: height / 2, size: Math.max(width, height) };
