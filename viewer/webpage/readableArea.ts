@@ -1,6 +1,8 @@
 import { createRect, intersectRects, type Point, type Rect } from '../../protocol/geometry';
 import { findElementAt, listAncestors } from './elementTree';
 
+export type Edge = 'top' | 'bottom';
+
 export const SAMPLE_FRACTIONS = [0.25, 0.5, 0.75];
 /** A floating bar may keep a margin to the screen's edge. */
 const BAR_SAMPLE_DISTANCES_PX = [2, 32];
@@ -40,7 +42,7 @@ function listPinnedRects(scroller: Element, point: Point): DOMRect[] {
 }
 
 /** Returns how far a stack of pinned bars reaches into `area` from one of its edges. */
-function measureBarInset(scroller: Element, area: Rect, edge: 'top' | 'bottom'): number {
+function measureBarInset(scroller: Element, area: Rect, edge: Edge): number {
   const edgeY = edge === 'top' ? area.y : area.y + area.height;
   const inwardSign = edge === 'top' ? 1 : -1;
   let inset = 0;
@@ -60,10 +62,10 @@ function measureBarInset(scroller: Element, area: Rect, edge: 'top' | 'bottom'):
   }
 }
 
-/** Returns the visible part of `scroller` that no sticky header or footer covers. */
-export function getReadableRect(scroller: Element): Rect {
+/** Returns the visible part of `scroller` that no sticky bar at one of `edges` covers. */
+export function getReadableRect(scroller: Element, edges: Edge[] = ['top', 'bottom']): Rect {
   const area = getVisibleRect(scroller);
-  const topInset = measureBarInset(scroller, area, 'top');
-  const bottomInset = measureBarInset(scroller, area, 'bottom');
+  const topInset = edges.includes('top') ? measureBarInset(scroller, area, 'top') : 0;
+  const bottomInset = edges.includes('bottom') ? measureBarInset(scroller, area, 'bottom') : 0;
   return { ...area, y: area.y + topInset, height: area.height - topInset - bottomInset };
 }

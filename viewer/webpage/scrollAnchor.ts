@@ -22,7 +22,7 @@ function findBlockBelow(parent: Element, clientY: number): Element | undefined {
 /** Returns `null` at the top of the page, which needs no anchor. */
 export function findScrollAnchor(scroller: Element): ScrollAnchor | null {
   if (scroller.scrollTop === 0) return null;
-  const { x, y, width } = getReadableRect(scroller);
+  const { x, y, width } = getReadableRect(scroller, ['top']);
   const topElement = findElementAt(scroller.ownerDocument, { x: x + width / 2, y: y + 1 });
   let block = listAncestors(topElement).find(
     (ancestor) => getComputedStyle(ancestor).display !== 'inline',
@@ -40,6 +40,6 @@ export function scrollToAnchor(scroller: Element, { element, hiddenFraction }: S
   const { top, height } = element.getBoundingClientRect();
   // A responsive layout may have hidden the element.
   if (height === 0) return;
-  const distance = top + height * hiddenFraction - getReadableRect(scroller).y;
+  const distance = top + height * hiddenFraction - getReadableRect(scroller, ['top']).y;
   setScrollTop(scroller, scroller.scrollTop + distance);
 }

@@ -1,7 +1,7 @@
 import type { Rect } from '../../protocol/geometry';
 import type { TurnStep } from '../../protocol/viewer/views';
 import { flashContinuationMarker } from '../continuationMarker';
-import { getRootScroller, getVisibleRect } from './readableArea';
+import { getRootScroller, getVisibleRect, type Edge } from './readableArea';
 import { getLineOverlap, getStepDistance } from './stepDistance';
 
 /** A smaller movement is rounding. */
@@ -53,7 +53,7 @@ function getCorrection(clientY: number, { y, height }: Rect, isForward: boolean)
 export function scrollByStep(
   scroller: Element,
   { direction, scrollStepPct }: TurnStep,
-  measureReadableRect = getVisibleRect,
+  measureReadableRect: (scroller: Element, edges?: Edge[]) => Rect = getVisibleRect,
 ): boolean {
   const isForward = direction === 'forward';
   const visibleRect = getVisibleRect(scroller);
@@ -71,7 +71,8 @@ export function scrollByStep(
 
   /** Scrolls back if a bar that appeared with the step covers the next line. */
   function revealContinuation(): void {
-    const correction = getCorrection(getContinuationY(), measureReadableRect(scroller), isForward);
+    const uncoveredRect = measureReadableRect(scroller, [isForward ? 'top' : 'bottom']);
+    const correction = getCorrection(getContinuationY(), uncoveredRect, isForward);
     if (Math.abs(correction) < MIN_MOVEMENT_PX) return;
     scrollToScreenOffset(scroller, getScreenOffset(scroller) + correction);
     flashContinuationMarker(scroller.ownerDocument, getContinuationY());
