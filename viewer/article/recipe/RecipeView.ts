@@ -5,7 +5,8 @@ import { scrollByStep, setScrollTop } from '../../webpage/scrollStep';
 import { buildElement } from '../buildElement';
 import type { ReadingContent } from '../ReadingContent';
 import { shrinkToFit } from '../shrinkToFit';
-import type { Recipe } from './Recipe';
+import { selectMentionedIngredients } from './mentionedIngredients';
+import type { Recipe, RecipeLine } from './Recipe';
 import { renderIngredients, renderSlides } from './recipeSlides';
 
 /** A slide has no offset in the page, so its position is stored as a multiple of this height. */
@@ -17,23 +18,19 @@ export class RecipeView implements ReadingContent {
   readonly element: HTMLElement;
   readonly sharesPagePosition = false;
   private readonly slideArea = buildElement('section', 'scroller slide');
-  private readonly ingredientPanel: HTMLElement;
+  private readonly ingredientPanel = buildElement('section', 'ingredient-panel');
   private readonly progressMarks: HTMLElement[];
   private readonly slides: HTMLElement[][];
   private slideIndex = 0;
 
   constructor(
-    recipe: Recipe,
+    private readonly recipe: Recipe,
     private readonly onButtonTurn: () => void,
   ) {
     this.slides = renderSlides(recipe);
     this.slideArea.setAttribute('aria-live', 'polite');
     this.slideArea.tabIndex = 0;
-    this.ingredientPanel = buildElement(
-      'section',
-      'ingredient-panel',
-      ...renderIngredients(recipe.ingredients),
-    );
+
     this.progressMarks = recipe.steps.map(() => buildElement('span', ''));
     const controls = buildElement(
       'div',
@@ -75,13 +72,29 @@ export class RecipeView implements ReadingContent {
     this.element.classList.toggle('at-end', slideIndex === this.slides.length - 1);
     this.progressMarks.forEach((mark, index) => mark.classList.toggle('done', index < slideIndex));
 
-    // The ingredients stay beside a step only if both fit whole, since nobody can scroll them.
-    ingredientPanel.hidden = slideIndex === 0;
-    if (shrinkToFit(ingredientPanel, MIN_TEXT_SCALE) && shrinkToFit(slideArea, MIN_TEXT_SCALE)) {
-      return;
-    }
+    const { ingredients, steps } = this.recipe;
+    const step = steps[slideIndex - 1];
+    const hasPanel =
+      step &&
+      (this.fitIngredients(ingredients) ||
+        this.fitIngredients(
+          selectMentionedIngredients(ingredients, step.text),
+          'Mentioned in this step',
+        ));
+    if (hasPanel) return;
     ingredientPanel.hidden = true;
     shrinkToFit(slideArea, MIN_TEXT_SCALE);
+  }
+
+  /** Returns `false` unless `ingredients` and the step both fit whole: nobody can scroll them. */
+  private fitIngredients(ingredients: RecipeLine[], heading?: string): boolean {
+    if (ingredients.length === 0) return false;
+    this.ingredientPanel.replaceChildren(...renderIngredients(ingredients, heading));
+    this.ingredientPanel.hidden = false;
+    return (
+      shrinkToFit(this.ingredientPanel, MIN_TEXT_SCALE) &&
+      shrinkToFit(this.slideArea, MIN_TEXT_SCALE)
+    );
   }
 
   private showSlide(index: number): void {

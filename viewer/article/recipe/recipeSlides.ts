@@ -8,7 +8,10 @@ function renderIngredient(text: string): HTMLElement {
   return buildElement('li', '', buildElement('b', '', quantity), text.slice(quantity.length));
 }
 
-export function renderIngredients(ingredients: RecipeLine[]): HTMLElement[] {
+export function renderIngredients(
+  ingredients: RecipeLine[],
+  heading = 'Ingredients',
+): HTMLElement[] {
   const columns = buildElement('div', 'ingredient-columns');
   ingredients.forEach(({ text, section }, index) => {
     if (section !== ingredients[index - 1]?.section) {
@@ -17,7 +20,7 @@ export function renderIngredients(ingredients: RecipeLine[]): HTMLElement[] {
     }
     columns.lastElementChild?.append(renderIngredient(text));
   });
-  return [buildElement('h2', 'overline', 'Ingredients'), columns];
+  return [buildElement('h2', 'overline', heading), columns];
 }
 
 /** Returns the content of each slide: the overview with the ingredients, and then one step each. */
