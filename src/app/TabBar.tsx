@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import type { TabParams } from '../runtime/routes';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
-import { RADIUS, SPACING, useColors } from '../ui/theme';
+import { MIN_TARGET_SIZE, RADIUS, SPACING, useColors, useIsShortWindow } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 
 export const SIDEBAR_WIDTH = 216;
@@ -27,6 +27,7 @@ export function TabBar({
   isSidebar,
 }: BottomTabBarProps & { isSidebar: boolean }) {
   const colors = useColors();
+  const isInline = useIsShortWindow() && !isSidebar;
   const styles = isSidebar ? sidebarStyles : bottomBarStyles;
   const safeAreaPadding = isSidebar
     ? { paddingTop: insets.top, paddingLeft: insets.left }
@@ -41,7 +42,7 @@ export function TabBar({
       ]}
     >
       {isSidebar && (
-        <AppText variant="title" style={sidebarStyles.appName}>
+        <AppText variant="title" maxFontSizeMultiplier={1.2} style={sidebarStyles.appName}>
           {'Hands Free\nPage Turner'}
         </AppText>
       )}
@@ -59,7 +60,11 @@ export function TabBar({
               aria-label={label}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(name)}
-              style={[styles.tab, isSelected && selectedStyle]}
+              style={[
+                styles.tab,
+                isInline && bottomBarStyles.inlineTab,
+                isSelected && selectedStyle,
+              ]}
             >
               <Icon icon={icon} color={color} />
               <AppText
@@ -91,6 +96,7 @@ const bottomBarStyles = StyleSheet.create({
     borderTopWidth: 2,
     borderColor: 'transparent',
   },
+  inlineTab: { minHeight: MIN_TARGET_SIZE, flexDirection: 'row', gap: SPACING.sm },
   label: { fontSize: 12, lineHeight: 16 },
 });
 

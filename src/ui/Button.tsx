@@ -1,11 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { createContext, useContext } from 'react';
+import { ActivityIndicator, StyleSheet, type ViewProps } from 'react-native';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { MIN_TARGET_SIZE, RADIUS, SPACING, useColors, type ColorName } from './theme';
+import { Row } from './Stack';
+import { MIN_TARGET_SIZE, RADIUS, SPACING, useColors, useSizeClass, type ColorName } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
 
-type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'danger';
+type ButtonVariant = 'primary' | 'secondary' | 'selected' | 'plain' | 'danger';
 
 const VARIANT_COLORS: Record<
   ButtonVariant,
@@ -13,9 +15,12 @@ const VARIANT_COLORS: Record<
 > = {
   primary: { text: 'onAccent', fill: 'accent' },
   secondary: { text: 'text', border: 'border' },
+  selected: { text: 'accent', fill: 'accentMuted', border: 'accent' },
   plain: { text: 'accent' },
   danger: { text: 'onAccent', fill: 'danger' },
 };
+
+const FillsRowContext = createContext(false);
 
 interface ButtonProps extends TouchableProps {
   label: string;
@@ -34,6 +39,7 @@ export function Button({
   ...props
 }: ButtonProps) {
   const colors = useColors();
+  const fillsRow = useContext(FillsRowContext);
   const { text, fill, border } = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -42,6 +48,7 @@ export function Button({
       disabled={disabled === true || isBusy}
       style={[
         styles.button,
+        fillsRow && styles.filling,
         fill && { backgroundColor: colors[fill] },
         border && { borderColor: colors[border], borderWidth: 1 },
         style,
@@ -56,9 +63,21 @@ export function Button({
   );
 }
 
+/** A wrapping row of buttons. On a phone they share its whole width. */
+export function ButtonRow({ style, children }: Pick<ViewProps, 'style' | 'children'>) {
+  return (
+    <FillsRowContext value={useSizeClass() === 'compact'}>
+      <Row gap="sm" wrap style={style}>
+        {children}
+      </Row>
+    </FillsRowContext>
+  );
+}
+
 const styles = StyleSheet.create({
   button: {
     minHeight: MIN_TARGET_SIZE,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -67,5 +86,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.md,
   },
+  filling: { flexGrow: 1, paddingHorizontal: SPACING.sm },
   label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -58,6 +58,6 @@ const styles = StyleSheet.create({
   staff: { width: 220, height: 64, alignItems: 'center', marginBottom: SPACING.sm },
   staffLine: { position: 'absolute', left: 0, right: 0, height: 1, opacity: 0.45 },
   icon: { flex: 1, justifyContent: 'center', paddingHorizontal: SPACING.lg },
-  text: { maxWidth: 420, textAlign: 'center' },
-  actions: { justifyContent: 'center', marginTop: SPACING.sm },
+  text: { width: '100%', maxWidth: 420, textAlign: 'center' },
+  actions: { maxWidth: '100%', justifyContent: 'center', marginTop: SPACING.sm },
 });

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
-import { SPACING, useColors, useScreenPadding } from './theme';
+import { SPACING, useColors, useIsNarrowWindow, useIsShortWindow, useScreenPadding } from './theme';
 
 interface ScreenProps {
   title: string;
@@ -20,6 +20,8 @@ export function Screen({ title, onBack, actions, children }: ScreenProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const padding = useScreenPadding();
+  const isNarrow = useIsNarrowWindow();
+  const isShort = useIsShortWindow();
   const safeAreaPadding = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -32,16 +34,20 @@ export function Screen({ title, onBack, actions, children }: ScreenProps) {
       style={[styles.screen, { backgroundColor: colors.background }]}
     >
       <Column role="main" fill style={[styles.content, safeAreaPadding]}>
-        <Row gap="sm" style={[styles.header, { paddingHorizontal: padding }]}>
+        <Row
+          gap="sm"
+          wrap={!onBack}
+          style={[styles.header, isShort && styles.shortHeader, { paddingHorizontal: padding }]}
+        >
           {onBack && (
             <IconButton icon={ChevronLeft} label="Back" onPress={onBack} style={styles.back} />
           )}
           <AppText
             role="heading"
             aria-level={1}
-            variant={onBack ? 'title' : 'display'}
-            numberOfLines={1}
-            style={styles.title}
+            variant={onBack || isNarrow || isShort ? 'title' : 'display'}
+            numberOfLines={2}
+            style={onBack ? styles.stackedTitle : styles.tabTitle}
           >
             {title}
           </AppText>
@@ -71,7 +77,10 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { width: '100%', maxWidth: 1200, alignSelf: 'center' },
   header: { minHeight: 72, paddingVertical: SPACING.md },
+  shortHeader: { minHeight: 52, paddingVertical: SPACING.xs },
   back: { marginLeft: -SPACING.md },
-  title: { flex: 1 },
+  stackedTitle: { flex: 1, minWidth: 0 },
+  // A tab's title never shrinks: with large text, the actions wrap below it.
+  tabTitle: { flexGrow: 1 },
   scrollContent: { gap: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.xxl },
 });

@@ -62,9 +62,9 @@ export function SegmentedControl<Value>({
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', borderRadius: RADIUS.md },
+  group: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADIUS.md },
   segment: {
-    flex: 1,
+    flexGrow: 1,
     minHeight: MIN_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',

@@ -44,6 +44,8 @@ export function TextField({
         <TextInput
           {...props}
           aria-label={label}
+          // eslint-disable-next-line @typescript-eslint/no-deprecated -- react-native-web ignores `submitBehavior`
+          blurOnSubmit={props.submitBehavior === 'submit' ? false : undefined}
           placeholderTextColor={colors.textMuted}
           onFocus={(event) => {
             setIsFocused(true);

@@ -84,6 +84,17 @@ export function useSizeClass(): 'compact' | 'medium' | 'expanded' {
   return width < 900 ? 'medium' : 'expanded';
 }
 
+/** `true` on the smallest phones, and on others with large text. */
+export function useIsNarrowWindow(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / Math.max(1, fontScale) < 360;
+}
+
+/** `true` on a phone in landscape. */
+export function useIsShortWindow(): boolean {
+  return useWindowDimensions().height < 500;
+}
+
 /** The horizontal padding of a screen's content. */
 export function useScreenPadding(): number {
   return useSizeClass() === 'compact' ? SPACING.lg : SPACING.xxl;

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { createEmitter, type Emitter } from '../../core/emitter';
 import { describeError } from '../../core/errors';
 import { createStore } from '../../core/store';
 import { createRequiredContext } from '../createRequiredContext';
@@ -11,16 +12,17 @@ interface DialogOptions<Result> {
   label: string;
   /** Set for a form, so that a stray tap on the backdrop does not discard the input. */
   hasInput?: boolean;
+  /** Leaves the page undimmed and, on wide screens, puts the dialog in this bottom corner. */
+  corner?: 'left' | 'right';
   /** Returns a component that renders a `Sheet`. It is called once. */
   render: (close: (result?: Result) => void) => ReactNode;
 }
 
-export interface OpenDialog {
+export interface OpenDialog extends Omit<DialogOptions<unknown>, 'render'> {
   id: number;
-  label: string;
-  hasInput: boolean;
   content: ReactNode;
-  close: () => void;
+  /** The dialog's `Sheet` subscribes, so that it can ask before it discards any input. */
+  closeRequests: Emitter<void>;
 }
 
 export interface Toast {
@@ -40,18 +42,14 @@ export class DialogController {
   private nextDialogId = 1;
 
   /** Resolves after the dialog has left the screen; to `undefined` if it was dismissed. */
-  showDialog<Result>({
-    label,
-    hasInput = false,
-    render,
-  }: DialogOptions<Result>): Promise<Result | undefined> {
+  showDialog<Result>({ render, ...options }: DialogOptions<Result>): Promise<Result | undefined> {
     const id = this.nextDialogId++;
     return new Promise((resolve) => {
       const close = (result?: Result) => {
         this.pendingResolutions.push(() => resolve(result));
         this.openDialogs.setState(this.openDialogs.getState().filter((dialog) => dialog.id !== id));
       };
-      const dialog = { id, label, hasInput, content: render(close), close: () => close() };
+      const dialog = { ...options, id, content: render(close), closeRequests: createEmitter() };
       this.openDialogs.setState([...this.openDialogs.getState(), dialog]);
     });
   }

@@ -1,20 +1,62 @@
 import { useEffect } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACING, useColors, useSizeClass } from '../theme';
+import { SPACING, useColors, useIsShortWindow, useSizeClass } from '../theme';
 import { useStore } from '../useStore';
-import { useDialogs } from './DialogController';
-import { ToastView } from './ToastView';
+import { useDialogs, type OpenDialog } from './DialogController';
+import { CloseRequestContext } from './Sheet';
+import { ToastView, useToastLifetime } from './ToastView';
+
+/** Leaves the Reader's bottom bar visible below a dialog in a corner. */
+const CORNER_BOTTOM_OFFSET = 60;
+
+function DialogFrame({ dialog, isCovered }: { dialog: OpenDialog; isCovered: boolean }) {
+  const insets = useSafeAreaInsets();
+  const isCompact = useSizeClass() === 'compact';
+  const isShort = useIsShortWindow();
+
+  function getPlacementStyle(): ViewStyle {
+    if (isCompact) return styles.bottomAligned;
+    if (!dialog.corner) return styles.centered;
+    return {
+      alignItems: dialog.corner === 'left' ? 'flex-start' : 'flex-end',
+      justifyContent: 'flex-end',
+      paddingLeft: insets.left + SPACING.sm,
+      paddingRight: insets.right + SPACING.sm,
+      paddingBottom: insets.bottom + (isShort ? SPACING.sm : CORNER_BOTTOM_OFFSET),
+    };
+  }
+
+  return (
+    <View
+      style={[
+        styles.passThrough,
+        getPlacementStyle(),
+        { paddingTop: insets.top + SPACING.xl },
+        isCovered && styles.hidden,
+      ]}
+    >
+      <CloseRequestContext value={dialog.closeRequests}>{dialog.content}</CloseRequestContext>
+    </View>
+  );
+}
 
 /** Renders the topmost dialog and the toast. Covered dialogs stay mounted and keep their state. */
 export function DialogHost() {
   const controller = useDialogs();
   const dialogs = useStore(controller.openDialogs);
   const colors = useColors();
-  const insets = useSafeAreaInsets();
-  const isCompact = useSizeClass() === 'compact';
   const topDialog = dialogs.at(-1);
+  const requestClose = () => topDialog?.closeRequests.emit();
+  useToastLifetime();
 
   useEffect(() => {
     // iOS cannot present a picker or a share sheet until the Modal has reported its dismissal.
@@ -31,28 +73,20 @@ export function DialogHost() {
         supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
         visible={topDialog !== undefined}
         aria-label={topDialog?.label}
-        onRequestClose={() => topDialog?.close()}
+        onRequestClose={requestClose}
         onDismiss={() => controller.resolveClosedDialogs()}
       >
-        <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.backdrop }]}>
+        <GestureHandlerRootView
+          style={[styles.fill, !topDialog?.corner && { backgroundColor: colors.backdrop }]}
+        >
           <View
             style={StyleSheet.absoluteFill}
-            onStartShouldSetResponder={() => topDialog?.hasInput === false}
-            onResponderRelease={() => topDialog?.close()}
+            onStartShouldSetResponder={() => !topDialog?.hasInput}
+            onResponderRelease={requestClose}
           />
           <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>
             {dialogs.map((dialog) => (
-              <View
-                key={dialog.id}
-                style={[
-                  styles.passThrough,
-                  isCompact ? styles.bottomAligned : styles.centered,
-                  { paddingTop: insets.top + SPACING.xl },
-                  dialog !== topDialog && styles.hidden,
-                ]}
-              >
-                {dialog.content}
-              </View>
+              <DialogFrame key={dialog.id} dialog={dialog} isCovered={dialog !== topDialog} />
             ))}
           </KeyboardAvoidingView>
           <ToastView />

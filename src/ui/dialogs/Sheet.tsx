@@ -1,14 +1,26 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Emitter } from '../../core/emitter';
 import { AppText } from '../AppText';
+import { ButtonRow } from '../Button';
+import { useIsDarkScheme } from '../colorScheme';
+import { createRequiredContext } from '../createRequiredContext';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Stack';
-import { FLOATING_SHADOW, RADIUS, SPACING, useColors, useSizeClass } from '../theme';
+import {
+  FLOATING_SHADOW,
+  RADIUS,
+  SPACING,
+  useColors,
+  useIsShortWindow,
+  useSizeClass,
+} from '../theme';
 
 interface SheetProps {
   title: string;
+  /** Called for the Close button, Escape, the system's Back and a tap on the backdrop. */
   onClose: () => void;
   /** Buttons that stay visible below the content. */
   footer?: ReactNode;
@@ -20,7 +32,11 @@ interface SheetProps {
 
 export const SHEET_PADDING = SPACING.xl;
 
-/** The frame of every dialog: a bottom sheet on phones, and a centred panel on wider screens. */
+const [CloseRequestContext, useCloseRequests] =
+  createRequiredContext<Emitter<void>>('CloseRequestContext');
+export { CloseRequestContext };
+
+/** The frame of every dialog: a bottom sheet on phones, and a floating panel on wider screens. */
 export function Sheet({
   title,
   onClose,
@@ -33,7 +49,12 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const isCompact = useSizeClass() === 'compact';
   // On a phone in landscape, the keyboard leaves no room between a fixed header and footer.
-  const scrollsAsWhole = useWindowDimensions().height < 500 && !hasOwnScrolling;
+  const scrollsAsWhole = useIsShortWindow() && !hasOwnScrolling;
+  // A shadow does not separate the sheet from a dark page.
+  const borderColor = useIsDarkScheme() ? colors.border : colors.divider;
+  const closeRequests = useCloseRequests();
+  useEffect(() => closeRequests.subscribe(() => onClose()), [closeRequests, onClose]);
+
   const header = (
     <Row gap="sm" style={styles.header}>
       <AppText role="heading" aria-level={2} variant="title" numberOfLines={3} style={styles.title}>
@@ -43,17 +64,16 @@ export function Sheet({
     </Row>
   );
   const footerRow = footer ? (
-    <Row gap="md" wrap style={styles.footer}>
-      {footer}
-    </Row>
+    <ButtonRow style={[styles.footer, { borderColor: colors.divider }]}>{footer}</ButtonRow>
   ) : null;
+
   return (
     <Column
       testID="sheet"
       collapsable={false}
       style={[
         styles.sheet,
-        { backgroundColor: colors.surface },
+        { backgroundColor: colors.surface, borderColor },
         isCompact ? [styles.bottomSheet, { paddingBottom: insets.bottom }] : { maxWidth },
       ]}
     >
@@ -81,10 +101,27 @@ export function Sheet({
 }
 
 const styles = StyleSheet.create({
-  sheet: { width: '100%', flexShrink: 1, borderRadius: RADIUS.lg, boxShadow: FLOATING_SHADOW },
-  bottomSheet: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
-  header: { padding: SPACING.md, paddingLeft: SHEET_PADDING, paddingBottom: SPACING.sm },
-  title: { flex: 1 },
+  sheet: {
+    width: '100%',
+    flexShrink: 1,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderRadius: RADIUS.lg,
+    boxShadow: FLOATING_SHADOW,
+  },
+  bottomSheet: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  header: {
+    alignItems: 'flex-start',
+    padding: SPACING.md,
+    paddingLeft: SHEET_PADDING,
+    paddingBottom: SPACING.sm,
+  },
+  // Without `minWidth`, a browser lets one long word push the Close button off the screen.
+  title: { flex: 1, minWidth: 0, marginVertical: SPACING.sm },
   content: { gap: SPACING.lg, padding: SHEET_PADDING, paddingTop: SPACING.xs },
-  footer: { justifyContent: 'flex-end', padding: SHEET_PADDING, paddingTop: SPACING.xs },
+  footer: {
+    justifyContent: 'flex-end',
+    paddingHorizontal: SHEET_PADDING,
+    paddingVertical: SPACING.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
 });

@@ -62,6 +62,7 @@ export function TextPromptDialog<Value>(props: TextPromptDialogProps<Value>) {
       <TextField
         autoFocus
         selectTextOnFocus
+        submitBehavior="submit"
         {...inputProps}
         label={label}
         value={text}

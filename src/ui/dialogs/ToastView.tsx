@@ -11,13 +11,13 @@ import { useStore } from '../useStore';
 import { useDialogs } from './DialogController';
 
 const TOAST_DURATION_MS = 5000;
-const BOTTOM_BAR_CLEARANCE = 76;
+/** Clears the tallest bottom bar, which is the Reader's on a phone. */
+const BOTTOM_BAR_CLEARANCE = 104;
 
-export function ToastView() {
+/** Announces and expires each toast. `ToastView` cannot, as it remounts with every dialog. */
+export function useToastLifetime(): void {
   const toastStore = useDialogs().toast;
   const toast = useStore(toastStore);
-  const colors = useColors();
-  const insets = useSafeAreaInsets();
 
   useEffect(() => {
     if (!toast) return;
@@ -26,6 +26,13 @@ export function ToastView() {
     const timer = setTimeout(() => toastStore.setState(null), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast, toastStore]);
+}
+
+export function ToastView() {
+  const toastStore = useDialogs().toast;
+  const toast = useStore(toastStore);
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
 
   if (!toast) return null;
   const { message, isError, action } = toast;

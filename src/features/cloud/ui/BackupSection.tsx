@@ -6,12 +6,12 @@ import { BACKUP_SETTINGS, type BackupSettings } from '../../../storage/schemas/c
 import { DOCUMENTS } from '../../../storage/schemas/document';
 import { SET_LISTS } from '../../../storage/schemas/setList';
 import { AppText } from '../../../ui/AppText';
-import { Button } from '../../../ui/Button';
+import { Button, ButtonRow } from '../../../ui/Button';
 import { useDialogs } from '../../../ui/dialogs/DialogController';
 import { Notice } from '../../../ui/Notice';
 import { ProgressBar } from '../../../ui/Progress';
 import { SectionHeader } from '../../../ui/SectionHeader';
-import { Column, Row } from '../../../ui/Stack';
+import { Column } from '../../../ui/Stack';
 import { SwitchRow } from '../../../ui/SwitchRow';
 import { useStore } from '../../../ui/useStore';
 import { haveBackupsStopped } from '../backup/BackupRunner';
@@ -84,7 +84,7 @@ export function BackupSection({ session }: { session: CloudSession }) {
         ) : (
           <ProgressBar label="Backing up" fraction={progress} />
         )}
-        <Row gap="md" wrap>
+        <ButtonRow>
           {progress === null ? (
             <Button
               label="Back up now"
@@ -106,7 +106,7 @@ export function BackupSection({ session }: { session: CloudSession }) {
             disabled={!hasBackups}
             onPress={showBackupList}
           />
-        </Row>
+        </ButtonRow>
       </Column>
     </Column>
   );

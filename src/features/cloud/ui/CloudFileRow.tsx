@@ -1,4 +1,3 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import X from 'lucide-react-native/icons/x';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
@@ -78,12 +77,12 @@ export const CloudFileRow = memo(function CloudFileRow({
     dialogs.reportFailure(FAILURE_SUMMARIES[kind], enqueueTransfer(kind));
   }
 
-  function renderAction(kind: TransferKind, label: string) {
+  function renderAction(kind: TransferKind, label: string, accessibleName = `${label} ${title}`) {
     return (
       <Button
         variant="plain"
         label={label}
-        aria-label={`${label} ${title}`}
+        aria-label={accessibleName}
         onPress={() => startTransfer(kind)}
         style={styles.action}
       />
@@ -109,14 +108,7 @@ export const CloudFileRow = memo(function CloudFileRow({
         {deviceStatus === 'none' && renderAction('import', 'Download')}
         {/* Even without a cloud copy, a backup may have the file. */}
         {deviceStatus === 'recordOnly' && renderAction('download', 'Download')}
-        {isInCloud && (
-          <IconButton
-            icon={CloudOff}
-            label={`Remove ${title} from the cloud`}
-            color="textMuted"
-            onPress={() => startTransfer('remove')}
-          />
-        )}
+        {isInCloud && renderAction('remove', 'Remove', `Remove ${title} from the cloud`)}
       </>
     );
   }

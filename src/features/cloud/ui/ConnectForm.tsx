@@ -61,6 +61,7 @@ export function ConnectForm({ onConnected }: { onConnected?: () => void }) {
         placeholder="https://scores.example.com"
         inputMode="url"
         enterKeyHint="next"
+        submitBehavior="submit"
         value={baseUrl}
         error={errors.baseUrl}
         onChangeText={setBaseUrl}
@@ -81,6 +82,7 @@ export function ConnectForm({ onConnected }: { onConnected?: () => void }) {
           />
         }
         enterKeyHint="done"
+        submitBehavior="submit"
         value={libraryKey}
         error={errors.libraryKey}
         onChangeText={setLibraryKey}

@@ -17,6 +17,7 @@ interface DocumentButtonProps {
   details: string;
   /** Replaces the icon of the document's type. */
   icon?: LucideIcon;
+  /** 0 omits the thumbnail. */
   thumbnailWidth?: number;
   onPress?: () => void;
 }
@@ -32,7 +33,7 @@ export function DocumentButton({
 }: DocumentButtonProps) {
   return (
     <Touchable style={styles.button} onPress={onPress}>
-      {document && <Thumbnail document={document} width={thumbnailWidth} />}
+      {document && thumbnailWidth > 0 && <Thumbnail document={document} width={thumbnailWidth} />}
       <Column fill style={styles.text}>
         <AppText variant="itemTitle" numberOfLines={2}>
           {title}

@@ -83,7 +83,7 @@ export function AddItemsDialog({ setListId, onClose }: { setListId: string; onCl
 
 const styles = StyleSheet.create({
   // A constant height, which shrinks to fit, keeps the search field in place while results change.
-  list: { height: 480, marginVertical: SPACING.md },
+  list: { height: 480, marginTop: SPACING.md },
   content: { paddingHorizontal: SHEET_PADDING },
-  count: { flex: 1 },
+  count: { flexGrow: 2 },
 });

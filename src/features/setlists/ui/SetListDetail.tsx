@@ -11,10 +11,10 @@ import {
   SET_LIST_PROGRESS,
 } from '../../../storage/schemas/setList';
 import { AppText } from '../../../ui/AppText';
-import { Button } from '../../../ui/Button';
+import { Button, ButtonRow } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import { LoadingState } from '../../../ui/Progress';
-import { Column, Row } from '../../../ui/Stack';
+import { Column } from '../../../ui/Stack';
 import { useActionContext } from '../../library/ui/ActionContext';
 import { describeItem } from '../itemDescription';
 import { AddItemsDialog } from './AddItemsDialog';
@@ -53,7 +53,7 @@ export function SetListDetail({ setListId }: { setListId: string }) {
   }
   return (
     <Column fill gap="md">
-      <Row gap="sm" wrap>
+      <ButtonRow>
         <Button
           label="Play set"
           variant="primary"
@@ -73,7 +73,7 @@ export function SetListDetail({ setListId }: { setListId: string }) {
           />
         )}
         <Button label="Add items" onPress={showAddDialog} />
-      </Row>
+      </ButtonRow>
       {resumeItem && (
         <AppText variant="caption" color="textMuted">
           You stopped in item {items.indexOf(resumeItem) + 1}, “

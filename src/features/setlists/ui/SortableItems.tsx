@@ -10,7 +10,7 @@ import { AppText } from '../../../ui/AppText';
 import { Icon } from '../../../ui/Icon';
 import { MenuButton } from '../../../ui/MenuButton';
 import { Row } from '../../../ui/Stack';
-import { MIN_TARGET_SIZE, SPACING, useColors } from '../../../ui/theme';
+import { MIN_TARGET_SIZE, SPACING, useColors, useIsNarrowWindow } from '../../../ui/theme';
 import { useActionContext } from '../../library/ui/ActionContext';
 import { DocumentButton } from '../../library/ui/DocumentButton';
 import { describeItem } from '../itemDescription';
@@ -20,6 +20,7 @@ import { showItemMenu } from './itemMenu';
 function ItemRow({ item, index }: { item: SetListItem; index: number }) {
   const context = useActionContext();
   const colors = useColors();
+  const isNarrow = useIsNarrowWindow();
   const document = useRecords(DOCUMENTS).find(({ id }) => id === item.documentId);
   const { title, details } = describeItem(item, document);
   return (
@@ -31,6 +32,7 @@ function ItemRow({ item, index }: { item: SetListItem; index: number }) {
         document={document}
         title={title}
         details={details}
+        thumbnailWidth={isNarrow ? 0 : undefined}
         onPress={() =>
           context.navigation.navigate('Reader', { setListId: item.setListId, itemId: item.id })
         }
