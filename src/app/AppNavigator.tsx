@@ -4,10 +4,13 @@ import { CloudScreen } from '../features/cloud/ui/CloudScreen';
 import { GestureSetupScreen } from '../features/gestures/ui/GestureSetupScreen';
 import { SetListDetailScreen } from '../features/setlists/ui/SetListDetailScreen';
 import { TunesScreen } from '../features/tunes/ui/TunesScreen';
-import type { StackParams } from '../runtime/routes';
+import { useAppNavigation, type StackParams } from '../runtime/routes';
+import { useBackButton } from '../runtime/useBackButton';
 import { useIsDarkScheme } from '../ui/colorScheme';
+import { useDialogs } from '../ui/dialogs/DialogController';
 import { DialogHost } from '../ui/dialogs/DialogHost';
 import { useColors } from '../ui/theme';
+import { useStore } from '../ui/useStore';
 import { TabNavigator } from './TabNavigator';
 import { ViewerLayer, ViewerRoutePlaceholder } from './ViewerLayer';
 
@@ -29,13 +32,25 @@ function useNavigationTheme(): Theme {
   };
 }
 
+/** Back closes the topmost dialog, or else the topmost stacked screen. */
+function BackButtonHandler({ hasStackedScreen }: { hasStackedScreen: boolean }) {
+  const navigation = useAppNavigation();
+  const topDialog = useStore(useDialogs().openDialogs).at(-1);
+  useBackButton(hasStackedScreen, () => navigation.goBack());
+  useBackButton(topDialog !== undefined, () => topDialog?.closeRequests.emit());
+  return null;
+}
+
 export function AppNavigator() {
   return (
     <NavigationContainer theme={useNavigationTheme()} documentTitle={{ enabled: false }}>
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
         layout={({ state, children }) => (
-          <ViewerLayer routes={state.routes}>{children}</ViewerLayer>
+          <>
+            <BackButtonHandler hasStackedScreen={state.routes.length > 1} />
+            <ViewerLayer routes={state.routes}>{children}</ViewerLayer>
+          </>
         )}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -1,3 +1,4 @@
+import type { Unsubscribe } from '../core/emitter';
 import type { ReadableStore } from '../core/store';
 
 export interface Haptics {
@@ -8,6 +9,11 @@ export interface WakeLock {
   /** Keeps the screen on until `release` is called. */
   acquire(): void;
   release(): void;
+}
+
+export interface BackButton {
+  /** Only the newest listener is called. Without any, the platform's default applies. */
+  subscribe(listener: () => void): Unsubscribe;
 }
 
 /** `true` while the app is on screen. */

@@ -1,5 +1,12 @@
 import type { CloudServices } from '../ports/CloudStore';
-import type { AppVisibility, Connectivity, Haptics, InstanceLock, WakeLock } from '../ports/device';
+import type {
+  AppVisibility,
+  BackButton,
+  Connectivity,
+  Haptics,
+  InstanceLock,
+  WakeLock,
+} from '../ports/device';
 import type { FaceTracker } from '../ports/FaceTracker';
 import type { FilePicker, FileSharer, IncomingFiles } from '../ports/fileExchange';
 import type { FileStore } from '../ports/FileStore';
@@ -19,6 +26,7 @@ export interface Services extends CloudServices, WebServices {
   incomingFiles: IncomingFiles;
   fileSharer: FileSharer;
   faceTracker: FaceTracker;
+  backButton: BackButton;
   haptics: Haptics;
   wakeLock: WakeLock;
   appVisibility: AppVisibility;

@@ -19,8 +19,7 @@ import {
 test.beforeEach(({ page }) => openScore(page, 'Rondo', 5));
 
 async function openOrderEditor(page: Page): Promise<void> {
-  await pressReaderButton(page, 'Display');
-  await page.getByRole('button', { name: /^Repeats and jumps/ }).click();
+  await pressReaderButton(page, 'Repeats and jumps');
 }
 
 async function saveOrder(page: Page): Promise<void> {

@@ -48,7 +48,7 @@ test('the index preview applies the chosen book and offset, and lists unusable r
   await expect(page.getByText('Page 11 is not in this PDF, which has 10 pages.')).toBeVisible();
   await pressDialogButton(page, 'Import 2 tunes');
 
-  await expect(page.getByRole('button', { name: /Pages? \d/ })).toHaveText([
+  await expect(page.getByRole('main').getByRole('button', { name: /Pages? \d/ })).toHaveText([
     'ÁguasPages 3–4',
     'SolarPage 5',
   ]);
@@ -61,7 +61,7 @@ test('the index preview lets the user choose another column', async ({ page }) =
   await pressDialogButton(page, 'Column 2 Oleo · Solar');
   await pressDialogButton(page, 'Import 2 tunes');
 
-  await expect(page.getByRole('button', { name: /Pages? \d/ })).toHaveText([
+  await expect(page.getByRole('main').getByRole('button', { name: /Pages? \d/ })).toHaveText([
     'OleoPage 9',
     'SolarPage 10',
   ]);

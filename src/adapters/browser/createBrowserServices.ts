@@ -1,6 +1,7 @@
 import type { Services } from '../../runtime/Services';
 import { createKeyValueStores } from '../common/createKeyValueStores';
 import { createCloudServices } from './cloud/createCloudServices';
+import { createBackButton } from './createBackButton';
 import {
   createAppVisibility,
   createConnectivity,
@@ -27,6 +28,7 @@ export function createBrowserServices(): Services {
     incomingFiles: createIncomingFiles(),
     fileSharer: createFileSharer(),
     faceTracker: createFaceTracker(),
+    backButton: createBackButton(),
     haptics: createHaptics(),
     wakeLock: createWakeLock(),
     appVisibility: createAppVisibility(),

@@ -4,6 +4,7 @@ import { createKeyValueStores } from '../common/createKeyValueStores';
 import { createCloudServices } from './cloud/createCloudServices';
 import {
   createAppVisibility,
+  createBackButton,
   createConnectivity,
   createHaptics,
   createInstanceLock,
@@ -30,6 +31,7 @@ export function createPhoneServices(): Services {
     incomingFiles: createIncomingFiles(),
     fileSharer: createFileSharer(),
     faceTracker: createNormalizingTracker(createNativeFaceSensor()),
+    backButton: createBackButton(),
     haptics: createHaptics(),
     wakeLock: createWakeLock(),
     appVisibility: createAppVisibility(),

@@ -1,15 +1,28 @@
 import NetInfo from '@react-native-community/netinfo';
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
-import { AppState } from 'react-native';
+import { AppState, BackHandler } from 'react-native';
 import HapticFeedback from 'react-native-haptic-feedback';
 import { createStore } from '../../core/store';
 import type {
   AppVisibility,
+  BackButton,
   Connectivity,
   Haptics,
   InstanceLock,
   WakeLock,
 } from '../../ports/device';
+
+export function createBackButton(): BackButton {
+  return {
+    subscribe(listener) {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        listener();
+        return true;
+      });
+      return () => subscription.remove();
+    },
+  };
+}
 
 export function createHaptics(): Haptics {
   // By default the library skips the tick while the ringer is silent, which it is on stage.

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { describeError } from '../../../core/errors';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { useDialogs } from '../../../ui/dialogs/DialogController';
@@ -44,6 +44,8 @@ export function Editor({ session, ...appearance }: PageAppearance & { session: E
   const { history } = session;
   const colors = useColors();
   const isCompact = useSizeClass() === 'compact';
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
   const hasEdits = useStore(history.state).undoStack.length > 0;
   const annotation = history.getCurrentPage();
   const { context, tools, changeTools } = useDrawingContext(history);
@@ -65,6 +67,13 @@ export function Editor({ session, ...appearance }: PageAppearance & { session: E
 
   // On a phone the tools are within the thumb's reach. On a tablet they are away from the palm.
   const toolbar = <Toolbar history={history} tools={tools} onChange={changeTools} />;
+  const stampStrip = tools.tool === 'stamp' && (
+    <StampStrip
+      stamp={tools.stamp}
+      isVertical={isLandscape}
+      onChange={(stamp) => changeTools({ stamp })}
+    />
+  );
   return (
     <Column fill style={exit.isSaving && styles.inert} onKeyDown={handleShortcut}>
       <EditorHeader {...exit} history={history} viewport={displayed?.page.viewport} />
@@ -81,10 +90,9 @@ export function Editor({ session, ...appearance }: PageAppearance & { session: E
         {/* These float over the page, so that it does not move when they appear. */}
         <View style={[styles.floating, isCompact ? styles.aboveToolbar : styles.belowToolbar]}>
           {!tools.hasDrawn && <StylusHint />}
-          {tools.tool === 'stamp' && (
-            <StampStrip stamp={tools.stamp} onChange={(stamp) => changeTools({ stamp })} />
-          )}
+          {!isLandscape && stampStrip}
         </View>
+        {isLandscape && stampStrip}
       </View>
       {isCompact && toolbar}
     </Column>

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useAppNavigation } from '../../../runtime/routes';
+import { useBackButton } from '../../../runtime/useBackButton';
 import { useDialogs } from '../../../ui/dialogs/DialogController';
-import { useHardwareBack } from '../../../ui/useHardwareBack';
 import type { EditingSession } from '../EditingSession';
 
-/** The two ways out of the editor. Android's Back button is Cancel. */
+/** The two ways out of the editor. The system's Back button is Cancel. */
 export function useEditorExit(session: EditingSession) {
   const navigation = useAppNavigation();
   const dialogs = useDialogs();
@@ -39,7 +39,7 @@ export function useEditorExit(session: EditingSession) {
   }
 
   const onCancel = () => void confirmAndClose();
-  useHardwareBack(true, onCancel);
+  useBackButton(true, onCancel);
 
   return { isSaving, onSave: saveAndClose, onCancel };
 }

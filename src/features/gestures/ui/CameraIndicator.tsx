@@ -4,13 +4,17 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Search from 'lucide-react-native/icons/search';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
+import { useSettings } from '../../../runtime/useRecords';
+import { GESTURE_SETTINGS } from '../../../storage/schemas/gestureSettings';
 import { AppText } from '../../../ui/AppText';
 import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/Stack';
 import { RADIUS, SPACING, useColors, type ColorName } from '../../../ui/theme';
 import { useStore } from '../../../ui/useStore';
+import { getAssignments } from '../gestureAssignments';
 import type { TrackerState } from '../trackerMachine';
 import type { TrackingProblem } from '../TrackingProblemDetector';
+import { GESTURE_LABELS } from './gestureLabels';
 import { useGestures } from './GestureProvider';
 import { useRecognition } from './useRecognition';
 
@@ -43,8 +47,19 @@ function HoldFill() {
   );
 }
 
+/** Names the gesture to make, such as "Right wink turns forward". */
+function GestureHint() {
+  const [assignment] = getAssignments(useSettings(GESTURE_SETTINGS));
+  if (!assignment) return null;
+  return (
+    <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.hint}>
+      {`· ${GESTURE_LABELS[assignment.gesture]} turns ${assignment.direction}`}
+    </AppText>
+  );
+}
+
 /** The tracker's state, low enough to fit in a page's margin. It fills while a gesture is held. */
-export function CameraIndicator() {
+export function CameraIndicator({ showsHint }: { showsHint?: boolean }) {
   const { camera } = useGestures();
   const colors = useColors();
   const state = useStore(camera.state);
@@ -71,6 +86,7 @@ export function CameraIndicator() {
             {PROBLEM_LABELS[problem]}
           </AppText>
         )}
+        {showsHint && !problem && <GestureHint />}
       </Row>
     </View>
   );
@@ -78,11 +94,13 @@ export function CameraIndicator() {
 
 const styles = StyleSheet.create({
   indicator: {
+    flexShrink: 1,
     borderWidth: 1,
     borderRadius: RADIUS.full,
     overflow: 'hidden',
     pointerEvents: 'none',
   },
   content: { paddingHorizontal: SPACING.sm },
+  hint: { flexShrink: 1 },
   fill: { position: 'absolute', top: 0, bottom: 0, left: 0, opacity: 0.55 },
 });

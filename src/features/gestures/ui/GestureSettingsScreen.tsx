@@ -24,12 +24,7 @@ export function GestureSettingsScreen({ children }: PropsWithChildren) {
     navigation.navigate('GestureSetup');
   }
 
-  const closingSections = (
-    <>
-      <ReadingSection draft={draft} onChange={changeDraft} />
-      {children}
-    </>
-  );
+  const readingSection = <ReadingSection draft={draft} onChange={changeDraft} />;
   return (
     <Screen
       title="Settings"
@@ -49,11 +44,12 @@ export function GestureSettingsScreen({ children }: PropsWithChildren) {
         <Column gap="lg" style={hasColumns && styles.columns}>
           <Column fill={hasColumns} gap="lg">
             <GestureSection draft={draft} onChange={changeDraft} onOpenSetup={openSetup} />
-            {hasColumns && closingSections}
+            {hasColumns && readingSection}
           </Column>
           <Column fill={hasColumns} gap="lg">
             <PreviewSection draft={draft} onChange={changeDraft} />
-            {!hasColumns && closingSections}
+            {!hasColumns && readingSection}
+            {children}
           </Column>
         </Column>
       </ScreenScrollView>

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Lock from 'lucide-react-native/icons/lock';
+import Repeat from 'lucide-react-native/icons/repeat';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import Share from 'lucide-react-native/icons/share';
 import TableOfContents from 'lucide-react-native/icons/table-of-contents';
@@ -9,10 +10,10 @@ import { useDialogs } from '../../../ui/dialogs/DialogController';
 import { Icon } from '../../../ui/Icon';
 import { Column, Row } from '../../../ui/Stack';
 import { MIN_TARGET_SIZE, SPACING, useSizeClass } from '../../../ui/theme';
-import { Touchable } from '../../../ui/Touchable';
+import { Touchable, type TouchableProps } from '../../../ui/Touchable';
 import type { ReadingSession } from '../ReadingSession';
 import { getPageIndex, type ReadingState } from '../readingState';
-import { ContentsSheet } from './ContentsSheet';
+import { ContentsSheet } from './contents/ContentsSheet';
 import { DisplaySheet } from './DisplaySheet';
 import { PageScrubber } from './PageScrubber';
 import { ReaderBar } from './ReaderBar';
@@ -25,19 +26,16 @@ interface BottomBarProps {
   onEditOrder: () => void;
 }
 
-function BarAction({
-  icon,
-  label,
-  onPress,
-}: {
+interface BarActionProps extends TouchableProps {
   icon: LucideIcon;
   label: string;
-  onPress: () => void;
-}) {
+}
+
+function BarAction({ icon, label, ...props }: BarActionProps) {
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.action}>
+    <Touchable aria-label={label} {...props} style={styles.action}>
       <Icon icon={icon} />
-      <AppText color="textMuted" maxFontSizeMultiplier={1.4} style={styles.actionLabel}>
+      <AppText color="textMuted" maxFontSizeMultiplier={1.2} style={styles.actionLabel}>
         {label}
       </AppText>
     </Touchable>
@@ -53,24 +51,17 @@ export function BottomBar({ session, state, onLock, onExport, onEditOrder }: Bot
   function showContents(): void {
     void dialogs.showDialog({
       label: 'Contents',
+      corner: isCompact ? undefined : 'left',
       render: (close) => <ContentsSheet session={session} onClose={close} />,
     });
   }
 
-  async function showDisplayOptions(): Promise<void> {
-    const isOrderEditorRequested = await dialogs.showDialog<boolean>({
+  function showDisplayOptions(): void {
+    void dialogs.showDialog({
       label: 'Display',
-      render: (close) => (
-        <DisplaySheet
-          plan={session.plan}
-          item={item}
-          pageIndex={pageIndex ?? 0}
-          onEditOrder={() => close(true)}
-          onClose={close}
-        />
-      ),
+      corner: 'right',
+      render: (close) => <DisplaySheet session={session} onClose={close} />,
     });
-    if (isOrderEditorRequested) onEditOrder();
   }
 
   const scrubber = cursor && pageIndex !== null && item.endPage > item.startPage && (
@@ -82,11 +73,17 @@ export function BottomBar({ session, state, onLock, onExport, onEditOrder }: Bot
       <Row style={styles.actions}>
         <BarAction icon={TableOfContents} label="Contents" onPress={showContents} />
         {!isCompact && <Column fill>{scrubber}</Column>}
-        {cursor && (
-          <BarAction icon={Settings2} label="Display" onPress={() => void showDisplayOptions()} />
-        )}
+        {cursor && <BarAction icon={Settings2} label="Display" onPress={showDisplayOptions} />}
         {cursor && item.type === 'pdf' && (
-          <BarAction icon={Share} label="Export" onPress={onExport} />
+          <>
+            <BarAction
+              icon={Repeat}
+              label="Repeats"
+              aria-label="Repeats and jumps"
+              onPress={onEditOrder}
+            />
+            <BarAction icon={Share} label="Export" onPress={onExport} />
+          </>
         )}
         <BarAction icon={Lock} label="Lock" onPress={onLock} />
       </Row>
@@ -97,7 +94,7 @@ export function BottomBar({ session, state, onLock, onExport, onEditOrder }: Bot
 const styles = StyleSheet.create({
   actions: { justifyContent: 'space-around' },
   action: {
-    minWidth: 64,
+    minWidth: 60,
     minHeight: MIN_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',

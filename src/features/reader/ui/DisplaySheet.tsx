@@ -1,9 +1,7 @@
 import AArrowDown from 'lucide-react-native/icons/a-arrow-down';
 import AArrowUp from 'lucide-react-native/icons/a-arrow-up';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import RectangleVertical from 'lucide-react-native/icons/rectangle-vertical';
-import Repeat from 'lucide-react-native/icons/repeat';
 import Rows2 from 'lucide-react-native/icons/rows-2';
 import { FONT_SIZE_STEP_PCT, fontSizePctSchema } from '../../../../protocol/viewer/views';
 import { useRuntime } from '../../../runtime/RuntimeContext';
@@ -13,15 +11,12 @@ import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
 import { useDialogs } from '../../../ui/dialogs/DialogController';
 import { Sheet } from '../../../ui/dialogs/Sheet';
-import { Icon } from '../../../ui/Icon';
 import { IconButton } from '../../../ui/IconButton';
-import { ListRow } from '../../../ui/ListRow';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { Column, Row } from '../../../ui/Stack';
 import { SwitchRow } from '../../../ui/SwitchRow';
 import { copyDisplayChoices } from '../copyDisplayChoices';
-import { findOrderAtPage, formatOrder } from '../playingOrder';
-import type { ReadingItem, ReadingPlan } from '../readingItem';
+import { ReadingSession } from '../ReadingSession';
 import { getPageTheme } from '../viewSteps';
 import { useDisplaySettings } from './useDisplaySettings';
 import { useReadingEnvironment } from './useReadingEnvironment';
@@ -128,20 +123,19 @@ function FontSizeControl({ documentId }: { documentId: string }) {
   );
 }
 
-interface DisplaySheetProps {
-  plan: ReadingPlan;
-  item: ReadingItem;
-  pageIndex: number;
-  onEditOrder: () => void;
+export function DisplaySheet({
+  session,
+  onClose,
+}: {
+  session: ReadingSession;
   onClose: () => void;
-}
-
-export function DisplaySheet({ plan, item, pageIndex, onEditOrder, onClose }: DisplaySheetProps) {
+}) {
+  const { plan } = session;
+  const { item } = session.state.getState();
   const { database } = useRuntime();
   const dialogs = useDialogs();
   const environment = useReadingEnvironment();
   const [settings, changeSettings] = useDisplaySettings(item.documentId);
-  const order = findOrderAtPage(settings.playingOrders, pageIndex);
 
   async function applyToSet(): Promise<void> {
     await copyDisplayChoices(
@@ -160,7 +154,7 @@ export function DisplaySheet({ plan, item, pageIndex, onEditOrder, onClose }: Di
     />
   );
   return (
-    <Sheet title="Display" onClose={onClose} footer={footer}>
+    <Sheet title="Display" onClose={onClose} footer={footer} maxWidth={380}>
       {item.type === 'pdf' ? (
         <PdfLayoutControls documentId={item.documentId} />
       ) : (
@@ -189,15 +183,6 @@ export function DisplaySheet({ plan, item, pageIndex, onEditOrder, onClose }: Di
           options={FIT_OPTIONS}
           value={settings.fit}
           onChange={(fit) => changeSettings({ fit })}
-        />
-      )}
-      {item.type === 'pdf' && (
-        <ListRow
-          title="Repeats and jumps"
-          subtitle={order ? `Plays ${formatOrder(order)}` : 'Plays in printed order'}
-          leading={<Icon icon={Repeat} color="accent" />}
-          accessory={<Icon icon={ChevronRight} color="textMuted" />}
-          onPress={onEditOrder}
         />
       )}
     </Sheet>

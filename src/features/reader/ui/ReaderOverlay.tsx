@@ -75,7 +75,7 @@ export function ReaderOverlay({
         onFocus={postponeAutoHide}
       >
         {showsBars ? (
-          <TopBar state={state} annotateParams={annotateParams} />
+          <TopBar plan={session.plan} state={state} annotateParams={annotateParams} />
         ) : (
           <View style={styles.screenReaderOnly}>
             <AppText role="heading" aria-level={1}>
@@ -100,7 +100,7 @@ export function ReaderOverlay({
             onInput={handlePageInput}
           />
           <View style={[styles.corners, styles.passThrough]}>
-            <CameraIndicator />
+            <CameraIndicator showsHint={showsBars} />
             {isLocked && <UnlockButton onUnlock={() => changeLock(false)} />}
           </View>
           <View style={[styles.notices, styles.passThrough]}>

@@ -5,21 +5,26 @@ import { useAppNavigation, type AnnotateParams } from '../../../runtime/routes';
 import { AppText } from '../../../ui/AppText';
 import { IconButton } from '../../../ui/IconButton';
 import { Column, Row } from '../../../ui/Stack';
+import { useSizeClass } from '../../../ui/theme';
+import { ToggleButton } from '../../../ui/ToggleButton';
 import { GestureSwitch } from '../../gestures/ui/GestureSwitch';
+import type { ReadingPlan } from '../readingItem';
 import { formatPageLabel, type ReadingState } from '../readingState';
 import { BookmarkToggle } from './BookmarkToggle';
 import { ReaderBar } from './ReaderBar';
 import { useDisplaySettings } from './useDisplaySettings';
 
 interface TopBarProps {
+  plan: ReadingPlan;
   state: ReadingState;
   /** `null` if the content cannot be annotated. */
   annotateParams: AnnotateParams | null;
 }
 
-export function TopBar({ state, annotateParams }: TopBarProps) {
+export function TopBar({ plan, state, annotateParams }: TopBarProps) {
   const navigation = useAppNavigation();
-  const { item, content, position } = state;
+  const isWide = useSizeClass() !== 'compact';
+  const { item, itemIndex, content, position } = state;
   const [{ isReadingView }, changeSettings] = useDisplaySettings(item.documentId);
   const pageLabel = formatPageLabel(state);
   const passIndex = position?.kind === 'page' ? position.passIndex : 0;
@@ -32,10 +37,16 @@ export function TopBar({ state, annotateParams }: TopBarProps) {
             {item.title}
           </AppText>
           {pageLabel !== null && (
-            <Row gap="sm">
+            <Row gap="xs" wrap>
               <AppText variant="caption" color="textMuted">
                 {pageLabel}
               </AppText>
+              {isWide && plan.setListId !== null && (
+                <AppText
+                  variant="caption"
+                  color="textMuted"
+                >{`· Item ${itemIndex + 1} of ${plan.items.length}`}</AppText>
+              )}
               {passIndex > 0 && (
                 <AppText variant="captionStrong" color="accent">{`Pass ${passIndex + 1}`}</AppText>
               )}
@@ -53,16 +64,15 @@ export function TopBar({ state, annotateParams }: TopBarProps) {
           />
         )}
         {content.kind === 'web' && (
-          <IconButton
-            role="switch"
-            aria-checked={isReadingView}
+          <ToggleButton
             icon={Newspaper}
             label="Reading view"
-            isHighlighted={isReadingView}
+            showsLabel={isWide}
+            isOn={isReadingView}
             onPress={() => changeSettings({ isReadingView: !isReadingView })}
           />
         )}
-        <GestureSwitch />
+        <GestureSwitch showsLabel={isWide} />
       </Row>
     </ReaderBar>
   );

@@ -1,17 +1,17 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useBackButton } from '../../../runtime/useBackButton';
 import { AppText } from '../../../ui/AppText';
 import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/Stack';
 import { MIN_TARGET_SIZE, RADIUS, SPACING, useColors } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
-import { useHardwareBack } from '../../../ui/useHardwareBack';
 
 const UNLOCK_HOLD_MS = 1200;
 const HINT_DURATION_MS = 3000;
 
-/** The only way out of the performance lock. While it is mounted, Android's Back does nothing. */
+/** The only way out of the performance lock. While it is mounted, the system's Back does nothing. */
 export function UnlockButton({ onUnlock }: { onUnlock: () => void }) {
   const colors = useColors();
   const [phase, setPhase] = useState<'hint' | 'idle' | 'holding'>('hint');
@@ -26,7 +26,7 @@ export function UnlockButton({ onUnlock }: { onUnlock: () => void }) {
     return () => clearTimeout(timer);
   }, [phase]);
 
-  useHardwareBack(true, () => undefined);
+  useBackButton(true, () => undefined);
 
   const isHolding = phase === 'holding';
   const color = isHolding ? 'onAccent' : 'text';

@@ -1,7 +1,10 @@
+import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { formatCount } from '../../../core/formatting';
+import { Button } from '../../../ui/Button';
 import { Column, Row } from '../../../ui/Stack';
 import { TextField } from '../../../ui/TextField';
+import { useSizeClass } from '../../../ui/theme';
 import { joinDetails } from '../../library/libraryEntries';
 import type { ColumnRole } from '../indexImport/columnNames';
 import type { IndexLayout } from '../indexImport/indexLayout';
@@ -24,6 +27,10 @@ interface IndexSettingsFormProps {
 
 export function IndexSettingsForm({ columns, settings }: IndexSettingsFormProps) {
   const { mapping, books } = settings;
+  // On a phone the five fields would push the preview off the screen.
+  const [showsColumns, setShowsColumns] = useState(
+    useSizeClass() !== 'compact' || settings.conversion.tunes.length === 0,
+  );
   const columnOptions = columns.map(({ name, examples }, index) => ({
     value: index,
     label: name,
@@ -36,18 +43,22 @@ export function IndexSettingsForm({ columns, settings }: IndexSettingsFormProps)
   }));
   return (
     <Column gap="md">
-      <Row gap="md" wrap style={styles.fields}>
-        {ROLE_FIELDS.map(({ role, label, isRequired }) => (
-          <View key={role} style={styles.field}>
-            <SelectField
-              label={label}
-              options={isRequired ? columnOptions : [NO_COLUMN_OPTION, ...columnOptions]}
-              value={mapping[role]}
-              onChange={(columnIndex) => settings.setMapping({ ...mapping, [role]: columnIndex })}
-            />
-          </View>
-        ))}
-      </Row>
+      {showsColumns ? (
+        <Row gap="md" wrap style={styles.fields}>
+          {ROLE_FIELDS.map(({ role, label, isRequired }) => (
+            <View key={role} style={styles.field}>
+              <SelectField
+                label={label}
+                options={isRequired ? columnOptions : [NO_COLUMN_OPTION, ...columnOptions]}
+                value={mapping[role]}
+                onChange={(columnIndex) => settings.setMapping({ ...mapping, [role]: columnIndex })}
+              />
+            </View>
+          ))}
+        </Row>
+      ) : (
+        <Button label="Choose columns" onPress={() => setShowsColumns(true)} />
+      )}
       {books.length > 1 && (
         <SelectField
           label="Book to import"
@@ -72,5 +83,5 @@ export function IndexSettingsForm({ columns, settings }: IndexSettingsFormProps)
 
 const styles = StyleSheet.create({
   fields: { alignItems: 'flex-start' },
-  field: { flexGrow: 1, flexBasis: 132 },
+  field: { flexGrow: 1, flexBasis: 124 },
 });

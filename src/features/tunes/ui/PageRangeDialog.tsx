@@ -56,6 +56,7 @@ function PageRangeDialog(props: PageRangeOptions & { onClose: () => void }) {
       value: fields[name],
       error: hasSubmitted ? issue?.message : null,
       onChangeText: (text: string) => setFields({ ...fields, [name]: text }),
+      submitBehavior: 'submit' as const,
       onSubmitEditing: submitForm,
     };
   }

@@ -5,10 +5,10 @@ import { SearchIndex } from '../../../core/SearchIndex';
 import type { DocumentRecord } from '../../../storage/schemas/document';
 import type { Tune } from '../../../storage/schemas/tuneList';
 import { AppText } from '../../../ui/AppText';
+import { ButtonRow } from '../../../ui/Button';
 import { MenuButton } from '../../../ui/MenuButton';
 import { SearchField } from '../../../ui/SearchField';
 import { SectionHeader } from '../../../ui/SectionHeader';
-import { Row } from '../../../ui/Stack';
 import { SPACING, useScreenPadding } from '../../../ui/theme';
 import { useEntryActions } from '../../library/ui/useEntryActions';
 import { getTuneKey } from '../tuneLists';
@@ -30,12 +30,12 @@ export function TuneTable({ document, tunes, buttons }: TuneTableProps) {
   const matches = index.findItems(query);
   return (
     <>
-      <Row gap="md" wrap style={{ paddingHorizontal, paddingBottom: SPACING.sm }}>
+      <ButtonRow style={{ paddingHorizontal, paddingBottom: SPACING.sm }}>
         <View style={styles.search}>
           <SearchField placeholder="Search this book" query={query} onChange={setQuery} />
         </View>
         {buttons}
-      </Row>
+      </ButtonRow>
       <FlatList
         data={matches}
         keyExtractor={getTuneKey}

@@ -35,6 +35,7 @@ export function useIndexSettings(
     setBook,
     offsetText,
     setOffsetText,
+    shiftOffset: (pageDelta: number) => setOffsetText(String(pageOffset + pageDelta)),
     isOffsetValid,
     conversion,
   };

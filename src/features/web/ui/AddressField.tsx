@@ -1,6 +1,6 @@
 import Globe from 'lucide-react-native/icons/globe';
 import { useState, type ReactNode } from 'react';
-import type { TextInputProps } from 'react-native';
+import { Keyboard, type TextInputProps } from 'react-native';
 import { TextField } from '../../../ui/TextField';
 import { webAddressSchema } from '../webAddress';
 
@@ -32,7 +32,9 @@ export function AddressField({ url, trailing, onSubmit }: AddressFieldProps) {
   function submitAddress(text: string): void {
     const result = webAddressSchema.safeParse(text);
     setDraft(result.success ? null : { text, error: result.error.issues[0]?.message });
-    if (result.success) onSubmit(result.data);
+    if (!result.success) return;
+    Keyboard.dismiss();
+    onSubmit(result.data);
   }
 
   const text = draft?.text ?? url;
@@ -43,6 +45,7 @@ export function AddressField({ url, trailing, onSubmit }: AddressFieldProps) {
       isLabelHidden
       icon={Globe}
       enterKeyHint="go"
+      submitBehavior="submit"
       selectTextOnFocus
       value={text}
       error={draft?.error}

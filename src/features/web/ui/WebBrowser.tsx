@@ -6,9 +6,10 @@ import type { PageInput } from '../../../../protocol/viewer/messages';
 import type { Direction } from '../../../../protocol/viewer/views';
 import { createEmitter } from '../../../core/emitter';
 import { getKeyDirection } from '../../../core/pedalKeys';
-import { useRuntime } from '../../../runtime/RuntimeContext';
 import type { TurnOutcome } from '../../../core/TurnOutcome';
+import { useRuntime } from '../../../runtime/RuntimeContext';
 import { TurnCue } from '../../../runtime/TurnCue';
+import { useBackButton } from '../../../runtime/useBackButton';
 import { useWakeLock } from '../../../runtime/useWakeLock';
 import { GESTURE_SETTINGS, getScrollStepPct } from '../../../storage/schemas/gestureSettings';
 import { PEDAL_SETTINGS } from '../../../storage/schemas/pedalSettings';
@@ -16,7 +17,6 @@ import { getSettings } from '../../../storage/settings';
 import { useDialogs } from '../../../ui/dialogs/DialogController';
 import { Column } from '../../../ui/Stack';
 import { SPACING } from '../../../ui/theme';
-import { useHardwareBack } from '../../../ui/useHardwareBack';
 import { useStore } from '../../../ui/useStore';
 import { CameraIndicator } from '../../gestures/ui/CameraIndicator';
 import { CameraNotice } from '../../gestures/ui/CameraNotice';
@@ -27,7 +27,7 @@ import { WebPageView } from './WebPageView';
 import { WebToolbar } from './WebToolbar';
 
 /** The Web tab once an address has been entered. */
-export function WebBrowser({ client }: { client: WebPageClient }) {
+export function WebBrowser({ client, onClose }: { client: WebPageClient; onClose: () => void }) {
   const { database } = useRuntime();
   const dialogs = useDialogs();
   const isFocused = useIsFocused();
@@ -65,13 +65,14 @@ export function WebBrowser({ client }: { client: WebPageClient }) {
     if (isFocused && hasPage) client.focus();
   }, [client, isFocused, hasPage]);
 
-  useHardwareBack(isFocused && canGoBack, () => client.transport?.goBack());
+  useBackButton(isFocused && canGoBack, () => client.transport?.goBack());
 
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
       <Column role="main" aria-label="Web" fill>
         <WebToolbar
           client={client}
+          onClosePage={onClose}
           isReadingView={isReadingView}
           onToggleReadingView={() => setReadingViewKey(isReadingView ? null : pageKey)}
         />

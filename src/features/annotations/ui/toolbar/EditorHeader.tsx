@@ -10,7 +10,7 @@ import { Button } from '../../../../ui/Button';
 import { useDialogs } from '../../../../ui/dialogs/DialogController';
 import { IconButton } from '../../../../ui/IconButton';
 import { Row } from '../../../../ui/Stack';
-import { SPACING, useSizeClass } from '../../../../ui/theme';
+import { SPACING, useIsNarrowWindow, useSizeClass } from '../../../../ui/theme';
 import { useStore } from '../../../../ui/useStore';
 import { ZOOM_STEP, type Viewport } from '../../drawing/Viewport';
 import type { EditHistory } from '../../EditHistory';
@@ -27,8 +27,10 @@ interface EditorHeaderProps {
 export function EditorHeader({ history, viewport, isSaving, onSave, onCancel }: EditorHeaderProps) {
   const dialogs = useDialogs();
   const isWide = useSizeClass() !== 'compact';
+  const isNarrow = useIsNarrowWindow();
   const { pages, currentIndex } = useStore(history.state);
   const annotation = history.getCurrentPage();
+  const pageNumber = annotation.page + 1;
 
   // The button is beside Save, where a slip followed by a second tap would lose the page for good.
   async function clearPage(): Promise<void> {
@@ -57,12 +59,13 @@ export function EditorHeader({ history, viewport, isSaving, onSave, onCancel }: 
           role="heading"
           aria-level={1}
           aria-live="polite"
+          aria-label={`Page ${pageNumber}`}
           variant="itemTitle"
           numberOfLines={1}
           adjustsFontSizeToFit
           style={styles.title}
         >
-          {`Page ${annotation.page + 1}`}
+          {isNarrow ? pageNumber : `Page ${pageNumber}`}
         </AppText>
         <IconButton
           icon={ChevronRight}

@@ -3,15 +3,15 @@ import { ScrollView, StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { getOutlineBounds } from '../../../../../ink/inkShapes';
 import { formatPathData } from '../../../../../ink/inkUnits';
+import { getStampOutline } from '../../../../../ink/stamps/stampOutline';
 import {
   STAMP_NAMES,
   STAMP_UNITS_PER_EM,
   STAMPS,
   type StampName,
 } from '../../../../../ink/stamps/stamps';
-import { getStampOutline } from '../../../../../ink/stamps/stampOutline';
 import { Row } from '../../../../ui/Stack';
-import { SPACING, useColors, useSizeClass } from '../../../../ui/theme';
+import { MIN_TARGET_SIZE, SPACING, useColors } from '../../../../ui/theme';
 import { OptionButton } from './OptionButton';
 
 const GLYPH_SIZE = 30;
@@ -35,19 +35,22 @@ const StampGlyph = memo(function StampGlyph({ name }: { name: StampName }) {
 
 interface StampStripProps {
   stamp: StampName;
+  isVertical: boolean;
   onChange: (stamp: StampName) => void;
 }
 
-/** Every stamp is one tap away: all at once on a wide screen, and in a scrolling row on a phone. */
-export function StampStrip({ stamp, onChange }: StampStripProps) {
+/** Covers as little music as it can: one scrolling row, or a palette beside the page. */
+export function StampStrip({ stamp, isVertical, onChange }: StampStripProps) {
   const colors = useColors();
-  const isCompact = useSizeClass() === 'compact';
   return (
     <ScrollView
-      horizontal={isCompact}
-      style={[styles.strip, { backgroundColor: colors.surface, borderColor: colors.divider }]}
+      horizontal={!isVertical}
+      style={[
+        isVertical ? styles.palette : styles.strip,
+        { backgroundColor: colors.surface, borderColor: colors.divider },
+      ]}
     >
-      <Row role="radiogroup" aria-label="Symbol" wrap={!isCompact} style={styles.stamps}>
+      <Row role="radiogroup" aria-label="Symbol" wrap={isVertical} style={styles.stamps}>
         {STAMP_NAMES.map((name) => (
           <OptionButton
             key={name}
@@ -65,5 +68,12 @@ export function StampStrip({ stamp, onChange }: StampStripProps) {
 
 const styles = StyleSheet.create({
   strip: { borderTopWidth: 1, borderBottomWidth: 1, marginVertical: -1 },
+  palette: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: 3 * MIN_TARGET_SIZE + SPACING.md,
+    borderRightWidth: 1,
+  },
   stamps: { justifyContent: 'center', padding: SPACING.xs },
 });

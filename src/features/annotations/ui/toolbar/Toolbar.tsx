@@ -17,7 +17,8 @@ import { useDialogs } from '../../../../ui/dialogs/DialogController';
 import { Icon } from '../../../../ui/Icon';
 import { IconButton } from '../../../../ui/IconButton';
 import { Row } from '../../../../ui/Stack';
-import { SPACING, useSizeClass } from '../../../../ui/theme';
+import { SPACING, useIsNarrowWindow, useSizeClass } from '../../../../ui/theme';
+import { ToggleButton } from '../../../../ui/ToggleButton';
 import { useStore } from '../../../../ui/useStore';
 import type { EditHistory } from '../../EditHistory';
 import { OptionButton } from './OptionButton';
@@ -36,12 +37,10 @@ function FingerDrawsSwitch() {
   const dialogs = useDialogs();
   const { fingerDraws } = useSettings(GESTURE_SETTINGS);
   return (
-    <IconButton
-      role="switch"
-      aria-checked={fingerDraws}
+    <ToggleButton
       icon={Pointer}
       label="Finger draws"
-      isHighlighted={fingerDraws}
+      isOn={fingerDraws}
       onPress={() =>
         dialogs.reportFailure(
           'The setting was not saved.',
@@ -61,6 +60,7 @@ interface ToolbarProps {
 /** One row on a tablet, which wraps into two on a phone. */
 export function Toolbar({ history, tools, onChange }: ToolbarProps) {
   const { undoStack, redoStack } = useStore(history.state);
+  const isNarrow = useIsNarrowWindow();
   const isWide = useSizeClass() !== 'compact';
   return (
     <Row wrap style={[styles.toolbar, isWide && styles.wideToolbar]}>
@@ -81,7 +81,7 @@ export function Toolbar({ history, tools, onChange }: ToolbarProps) {
         })}
       </Row>
       <Row>
-        <FingerDrawsSwitch />
+        {!isNarrow && <FingerDrawsSwitch />}
         <IconButton
           icon={Undo}
           label="Undo"
@@ -100,6 +100,7 @@ export function Toolbar({ history, tools, onChange }: ToolbarProps) {
         style={tools.styles[tools.tool]}
         onChange={(style) => onChange({ styles: { ...tools.styles, [tools.tool]: style } })}
       />
+      {isNarrow && <FingerDrawsSwitch />}
     </Row>
   );
 }

@@ -7,7 +7,7 @@ import { Button } from '../../../../ui/Button';
 import { Sheet, SHEET_PADDING } from '../../../../ui/dialogs/Sheet';
 import { LoadingState } from '../../../../ui/Progress';
 import { RADIUS } from '../../../../ui/theme';
-import { usePageImage, usePageImageLoader } from './usePageImages';
+import { usePageImage, usePageImageLoader } from '../pages/usePageImages';
 
 const MAX_PAGE_WIDTH = 432;
 const PAGE_IMAGE_SIZE_PX = 1200;

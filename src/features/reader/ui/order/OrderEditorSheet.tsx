@@ -24,17 +24,24 @@ import {
   type PlayingOrder,
 } from '../../playingOrder';
 import type { ReadingItem } from '../../readingItem';
+import { THUMBNAIL_SIZE_PX } from '../pages/PageThumbnail';
+import { usePageImageLoader } from '../pages/usePageImages';
 import { LandingMarkSheet } from './LandingMarkSheet';
 import { PageStrip } from './PageStrip';
-import { THUMBNAIL_SIZE_PX } from './PageThumbnail';
-import { usePageImageLoader } from './usePageImages';
 
 interface OrderEditorSheetProps {
   item: ReadingItem;
   initialOrder: PlayingOrder;
   onSave: (order: PlayingOrder) => void;
   onRecord: () => void;
-  onClose: () => void;
+  /** Receives the unsaved order. */
+  onClose: (order: PlayingOrder) => void;
+}
+
+function describeOrder(order: PlayingOrder): string {
+  if (order.length === 0) return 'Forward plays the pages in printed order.';
+  if (order.length === 1) return 'Add the pages in the order that you play them.';
+  return `Forward plays ${formatOrder(order)}`;
 }
 
 export function OrderEditorSheet({
@@ -89,15 +96,11 @@ export function OrderEditorSheet({
     </>
   );
   return (
-    <Sheet title="Repeats and jumps" maxWidth={760} onClose={onClose} footer={footer}>
+    <Sheet title="Repeats and jumps" maxWidth={760} onClose={() => onClose(order)} footer={footer}>
       <Column gap="sm">
         <Row gap="sm">
           <Column fill>
-            <AppText>
-              {order.length > 0
-                ? `Forward plays ${formatOrder(order)}`
-                : 'Forward plays the pages in printed order.'}
-            </AppText>
+            <AppText>{describeOrder(order)}</AppText>
           </Column>
           <Button
             label="Clear"
@@ -116,7 +119,7 @@ export function OrderEditorSheet({
           onPress={(_, stepIndex) => setDraft({ order, selectedIndex: stepIndex })}
         />
         {selectedStep && (
-          <Row gap="xs" wrap>
+          <Row wrap>
             <IconButton
               icon={ArrowLeft}
               label="Move earlier"
@@ -143,6 +146,7 @@ export function OrderEditorSheet({
               label="Landing mark"
               icon={Crosshair}
               variant="plain"
+              style={styles.markButton}
               onPress={() => void editLandingMark(selectedStep)}
             />
           </Row>
@@ -163,6 +167,7 @@ export function OrderEditorSheet({
 }
 
 const styles = StyleSheet.create({
+  markButton: { gap: SPACING.xs, paddingHorizontal: 2 },
   badge: {
     position: 'absolute',
     padding: SPACING.xs,

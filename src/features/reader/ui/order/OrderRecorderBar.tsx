@@ -14,10 +14,10 @@ import {
 } from '../../playingOrder';
 import type { ReadingSession } from '../../ReadingSession';
 import { getPageIndex } from '../../readingState';
+import { THUMBNAIL_SIZE_PX } from '../pages/PageThumbnail';
+import { usePageImageLoader } from '../pages/usePageImages';
 import { ReaderBar } from '../ReaderBar';
 import { PageStrip } from './PageStrip';
-import { THUMBNAIL_SIZE_PX } from './PageThumbnail';
-import { usePageImageLoader } from './usePageImages';
 
 interface OrderRecorderBarProps {
   session: ReadingSession;

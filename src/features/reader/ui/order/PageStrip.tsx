@@ -3,8 +3,8 @@ import { FlatList, StyleSheet } from 'react-native';
 import { SPACING } from '../../../../ui/theme';
 import { Touchable } from '../../../../ui/Touchable';
 import type { PlayingOrder } from '../../playingOrder';
-import { PageThumbnail, THUMBNAIL_HEIGHT, THUMBNAIL_WIDTH } from './PageThumbnail';
-import type { PageImageLoader } from './usePageImages';
+import { PageThumbnail, THUMBNAIL_HEIGHT, THUMBNAIL_WIDTH } from '../pages/PageThumbnail';
+import type { PageImageLoader } from '../pages/usePageImages';
 
 const CELL_WIDTH = THUMBNAIL_WIDTH + SPACING.sm;
 

@@ -58,6 +58,17 @@ export function useOrderEditor(session: ReadingSession, startRecording: () => vo
       close();
     }
 
+    async function confirmDiscard(order: PlayingOrder): Promise<boolean> {
+      if (order === initialOrder && !recordedOrder) return true;
+      return dialogs.askForConfirmation({
+        title: 'Discard this order?',
+        message: 'Your changes to the playing order will be lost.',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        isDestructive: true,
+      });
+    }
+
     void dialogs.showDialog({
       label: 'Repeats and jumps',
       hasInput: true,
@@ -72,7 +83,9 @@ export function useOrderEditor(session: ReadingSession, startRecording: () => vo
             close();
             void goToStart(initialOrder).then(startRecording);
           }}
-          onClose={close}
+          onClose={(order) =>
+            void confirmDiscard(order).then((isConfirmed) => isConfirmed && close())
+          }
         />
       ),
     });
