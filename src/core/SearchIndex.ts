@@ -14,24 +14,27 @@ export class SearchIndex<Item> {
     this.entries = items.map((item) => ({ item, text: ` ${normalizeSearchText(getText(item))}` }));
   }
 
-  /** Ranks matches at the start of the text first, then at the starts of words, then the rest. */
-  static findInIndexes<Item>(indexes: SearchIndex<Item>[], query: string): Item[] {
+  /**
+   * Ranks matches at the start of the text first, then at the starts of words, then the rest. It is
+   * lazy, so a caller that needs only the best matches seldom waits for a whole scan.
+   */
+  static *findInIndexes<Item>(indexes: SearchIndex<Item>[], query: string): Generator<Item> {
     const phrase = normalizeSearchText(query);
     const words = phrase.split(' ');
     const textStart = ` ${phrase}`;
     const wordStarts = words.map((word) => ` ${word}`);
-    const textPrefixMatches: Item[] = [];
     const wordPrefixMatches: Item[] = [];
     const otherMatches: Item[] = [];
     for (const { entries } of indexes) {
       for (const { item, text } of entries) {
         if (!containsAll(text, words)) continue;
-        if (text.startsWith(textStart)) textPrefixMatches.push(item);
+        if (text.startsWith(textStart)) yield item;
         else if (containsAll(text, wordStarts)) wordPrefixMatches.push(item);
         else otherMatches.push(item);
       }
     }
-    return textPrefixMatches.concat(wordPrefixMatches, otherMatches);
+    yield* wordPrefixMatches;
+    yield* otherMatches;
   }
 
   /** Makes matches of equal rank alphabetical. They are otherwise in the order of `items`. */
@@ -41,6 +44,6 @@ export class SearchIndex<Item> {
   }
 
   findItems(query: string): Item[] {
-    return SearchIndex.findInIndexes([this], query);
+    return [...SearchIndex.findInIndexes([this], query)];
   }
 }

@@ -11,31 +11,28 @@ import { useLibrary } from './LibraryContext';
 /** Between A4 and US Letter, so that filling the frame crops only a page's margins. */
 const HEIGHT_TO_WIDTH_RATIO = 1.36;
 
-function useThumbnailUri({
-  id,
-  type,
-  localPath,
-  needsPassword,
-}: DocumentRecord): string | undefined {
+/** Returns `undefined` while loading, and an empty string for a document without a thumbnail. */
+function useThumbnailUri({ id, type, localPath, needsPassword }: DocumentRecord): string | undefined {
   const { thumbnails } = useLibrary();
-  const [loaded, setLoaded] = useState({ id, uri: thumbnails.getLoadedThumbnail(id) });
-  const isLoaded = loaded.id === id && loaded.uri !== undefined;
+  const [loaded, setLoaded] = useState<{ id: string; uri: string } | null>(null);
+  const uri = loaded?.id === id ? loaded.uri : thumbnails.getLoadedThumbnail(id);
+  const hasImage = Boolean(uri);
 
   const startLoading = useCallback(() => {
-    if (isLoaded) return;
+    if (hasImage) return;
     const controller = new AbortController();
-    thumbnails.loadThumbnail({ id, type, localPath, needsPassword }, controller.signal).then(
-      (uri) => {
-        if (uri !== undefined && !controller.signal.aborted) setLoaded({ id, uri });
-      },
-      (error: unknown) => console.warn(`Loading the thumbnail of document ${id} failed`, error),
-    );
+    void thumbnails
+      .loadThumbnail({ id, type, localPath, needsPassword }, controller.signal)
+      .catch((error: unknown) => console.warn(`Loading the thumbnail of document ${id} failed`, error))
+      .then((loadedUri) => {
+        if (!controller.signal.aborted) setLoaded({ id, uri: loadedUri ?? '' });
+      });
     return () => controller.abort();
-  }, [thumbnails, isLoaded, id, type, localPath, needsPassword]);
+  }, [thumbnails, hasImage, id, type, localPath, needsPassword]);
   // A covered screen renders no thumbnails, which would take the engine from the Reader.
   useFocusEffect(startLoading);
 
-  return isLoaded ? loaded.uri : thumbnails.getLoadedThumbnail(id);
+  return uri;
 }
 
 /** The first page or the cover, or an icon for a document that has neither. */
@@ -52,11 +49,8 @@ export const Thumbnail = memo(function Thumbnail({
   const icon = document.needsPassword ? Lock : DOCUMENT_ICONS[document.type];
   return (
     <View aria-hidden style={[styles.frame, size, { backgroundColor: colors.surfaceMuted }]}>
-      {uri ? (
-        <Image source={{ uri }} fadeDuration={0} style={[styles.image, size]} />
-      ) : (
-        <Icon icon={icon} size={14 + width / 6} color="textMuted" />
-      )}
+      {uri ? <Image source={{ uri }} fadeDuration={0} style={[styles.image, size]} /> : null}
+      {uri === '' && <Icon icon={icon} size={14 + width / 6} color="textMuted" />}
     </View>
   );
 });
