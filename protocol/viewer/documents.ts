@@ -28,6 +28,8 @@ export const documentSummarySchema = z.object({
   pageCount: z.int().min(1),
   /** An EPUB's own title. Always `null` for a PDF, whose metadata is unreliable. */
   title: z.string().nullable(),
+  /** Set for an EPUB whose sections all have the same layout. */
+  uniformLayout: z.enum(['fixed', 'reflowed']).optional(),
 });
 export type DocumentSummary = z.infer<typeof documentSummarySchema>;
 

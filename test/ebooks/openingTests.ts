@@ -68,7 +68,11 @@ export function defineOpeningTests(suite: ViewerSuite): void {
     );
     const buffer = await createZip(Object.fromEntries(entries));
 
-    expect(await suite.openFile({ buffer })).toEqual({ title: 'Book', pageCount: 1 });
+    expect(await suite.openFile({ buffer })).toEqual({
+      title: 'Book',
+      pageCount: 1,
+      uniformLayout: 'reflowed',
+    });
   });
 
   test('an unencrypted book with a rights file opens', async () => {

@@ -1,7 +1,7 @@
 import type { OutlineEntry } from '../../protocol/viewer/documents';
 import type { TextView, ViewEntry } from '../../protocol/viewer/views';
 import type { DocumentEngine, EngineContext } from '../DocumentEngine';
-import { openBook, type Book } from './book/Book';
+import { openBook, summarizeBook, type Book } from './book/Book';
 import { BookDisplay } from './BookDisplay';
 import { readOutline } from './content/readOutline';
 import { renderCover } from './content/renderCover';
@@ -33,7 +33,7 @@ export function createEpubEngine(context: EngineContext): EpubEngine {
     async openDocument(source) {
       const book = await openBook(source);
       books.set(source.documentId, book);
-      return { pageCount: book.pages.pageCount, title: book.title };
+      return summarizeBook(book);
     },
     closeDocument(documentId) {
       const book = getBook(documentId);

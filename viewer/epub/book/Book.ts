@@ -1,3 +1,4 @@
+import type { DocumentSummary } from '../../../protocol/viewer/documents';
 import { ViewerError } from '../../../protocol/viewer/ViewerError';
 import type { DocumentSource } from '../../DocumentSource';
 import { openArchive, type Archive } from './Archive';
@@ -55,6 +56,12 @@ export function openBook(source: DocumentSource): Promise<Book> {
   return readBook(source).catch((error: unknown) => {
     throw error instanceof ViewerError ? error : new ViewerError('corruptFile', String(error));
   });
+}
+
+export function summarizeBook({ pages, title, sections }: Book): DocumentSummary {
+  const layouts = sections.map(({ isFixedLayout }) => (isFixedLayout ? 'fixed' : 'reflowed'));
+  const uniformLayout = new Set(layouts).size === 1 ? layouts[0] : undefined;
+  return { pageCount: pages.pageCount, title, uniformLayout };
 }
 
 /** Returns -1 if the file at `path` is not in the spine. */

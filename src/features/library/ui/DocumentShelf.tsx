@@ -1,5 +1,6 @@
 import { FlatList, StyleSheet } from 'react-native';
 import { formatTimeAgo } from '../../../core/formatting';
+import type { DocumentRecord } from '../../../storage/schemas/document';
 import { AppText } from '../../../ui/AppText';
 import { SPACING, useScreenPadding, useSizeClass } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
@@ -11,6 +12,12 @@ import { Thumbnail } from './Thumbnail';
 import { useEntryActions } from './useEntryActions';
 
 const CARD_WIDTHS = { compact: 104, medium: 148, expanded: 148 };
+
+/** Returns 0 for a score or a webpage, which is not read once from start to end. */
+function getReadPct({ type, lastPage, pageCount }: DocumentRecord): number {
+  if (type !== 'epub' || pageCount === null || lastPage === 0) return 0;
+  return Math.max(1, Math.floor((100 * (lastPage + 1)) / pageCount));
+}
 
 /** A row of first pages that scrolls sideways. */
 export function DocumentShelf({ entries }: { entries: LibraryEntry[] }) {
@@ -28,6 +35,7 @@ export function DocumentShelf({ entries }: { entries: LibraryEntry[] }) {
       contentContainerStyle={[styles.content, { paddingHorizontal: padding, gap: 0.75 * padding }]}
       renderItem={({ item: entry }) => {
         const { document } = entry;
+        const readPct = getReadPct(document);
         return (
           <Touchable
             style={{ width }}
@@ -42,6 +50,9 @@ export function DocumentShelf({ entries }: { entries: LibraryEntry[] }) {
             <AppText variant="caption" color="textMuted">
               {document.lastOpenedAt && formatTimeAgo(document.lastOpenedAt)}
             </AppText>
+            {readPct > 0 && (
+              <AppText variant="caption" color="accent">{`${readPct}% read`}</AppText>
+            )}
             <CloudMark document={document} />
           </Touchable>
         );

@@ -3,6 +3,7 @@ import AArrowUp from 'lucide-react-native/icons/a-arrow-up';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import RectangleVertical from 'lucide-react-native/icons/rectangle-vertical';
 import Rows2 from 'lucide-react-native/icons/rows-2';
+import type { DocumentSummary } from '../../../../protocol/viewer/documents';
 import { FONT_SIZE_STEP_PCT, fontSizePctSchema } from '../../../../protocol/viewer/views';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { GESTURE_SETTINGS } from '../../../storage/schemas/gestureSettings';
@@ -123,6 +124,26 @@ function FontSizeControl({ documentId }: { documentId: string }) {
   );
 }
 
+function EpubLayoutControls({
+  documentId,
+  uniformLayout,
+}: { documentId: string } & Pick<DocumentSummary, 'uniformLayout'>) {
+  const [settings, changeSettings] = useDisplaySettings(documentId);
+  return (
+    <>
+      {uniformLayout !== 'fixed' && <FontSizeControl documentId={documentId} />}
+      {uniformLayout !== 'reflowed' && (
+        <SegmentedControl
+          label={uniformLayout ? 'Fit' : 'Pages with a fixed layout'}
+          options={FIT_OPTIONS}
+          value={settings.fit}
+          onChange={(fit) => changeSettings({ fit })}
+        />
+      )}
+    </>
+  );
+}
+
 export function DisplaySheet({
   session,
   onClose,
@@ -158,7 +179,10 @@ export function DisplaySheet({
       {item.type === 'pdf' ? (
         <PdfLayoutControls documentId={item.documentId} />
       ) : (
-        <FontSizeControl documentId={item.documentId} />
+        <EpubLayoutControls
+          documentId={item.documentId}
+          uniformLayout={session.documents.getSummary(item.documentId)?.uniformLayout}
+        />
       )}
       <SegmentedControl
         label="Paper"
@@ -177,14 +201,6 @@ export function DisplaySheet({
           )
         }
       />
-      {item.type === 'epub' && (
-        <SegmentedControl
-          label="Fixed pages, such as comics"
-          options={FIT_OPTIONS}
-          value={settings.fit}
-          onChange={(fit) => changeSettings({ fit })}
-        />
-      )}
     </Sheet>
   );
 }
