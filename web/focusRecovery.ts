@@ -36,16 +36,20 @@ export function startFocusRecovery(): void {
     cancelAnimationFrame(frameId);
     frameId = requestAnimationFrame(recoverFocus);
   });
-  const observeChanges = () =>
-    observer.observe(document.body, {
-      subtree: true,
-      childList: true,
-      attributeFilter: ['disabled'],
-    });
+  function handleKeyDown({ key }: KeyboardEvent): void {
+    // Returning to an earlier control would undo the user's own move.
+    if (key === 'Tab') observer.disconnect();
+    else
+      observer.observe(document.body, {
+        subtree: true,
+        childList: true,
+        attributeFilter: ['disabled'],
+      });
+  }
 
   addEventListener('focusin', recordFocus);
   // An iframe takes the focus without a `focusin` event.
   addEventListener('blur', recordFocus);
-  addEventListener('keydown', observeChanges, { capture: true });
+  addEventListener('keydown', handleKeyDown, { capture: true });
   addEventListener('pointerdown', () => observer.disconnect(), { capture: true });
 }

@@ -20,13 +20,21 @@ html {
 /* One color for both schemes, since the Night display darkens the app but not the browser. */
 :focus-visible:not(input, textarea) {
   outline: 2px solid #3f7fbf;
-  /* Inside the control, where no scroll view or swipe container can clip it. */
-  outline-offset: -2px;
+  outline-offset: 1px;
 }
 
-/* A light line separates the outline from a filled control. */
-:is([role='button'], [role='radio']):focus-visible {
-  box-shadow: inset 0 0 0 4px light-dark(#fffdf8, #15120e);
+/* A button's ring lies inside it, where nothing clips it, and above its fill or thumbnail. */
+:is([role='button'], [role='radio'], [role='tab']):focus-visible {
+  outline-color: transparent;
+}
+
+:is([role='button'], [role='radio'], [role='tab']):focus-visible::after {
+  content: '';
+  position: absolute;
+  inset: 0;
+  border: 2px solid #3f7fbf;
+  border-radius: inherit;
+  box-shadow: inset 0 0 0 1px light-dark(#fffdf8, #15120e);
 }
 
 @media (hover: hover) {

@@ -1,17 +1,15 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import Globe from 'lucide-react-native/icons/globe';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { TabParams } from '../runtime/routes';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { MIN_TARGET_SIZE, RADIUS, SPACING, useColors, useIsShortWindow } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
-
-export const SIDEBAR_WIDTH = 216;
 
 const TABS: { name: keyof TabParams; label: string; icon: LucideIcon }[] = [
   { name: 'Library', label: 'Library', icon: LibraryBig },
@@ -20,17 +18,20 @@ const TABS: { name: keyof TabParams; label: string; icon: LucideIcon }[] = [
   { name: 'Settings', label: 'Settings', icon: SlidersHorizontal },
 ];
 
-export function TabBar({
-  state,
-  navigation,
-  insets,
-  isSidebar,
-}: BottomTabBarProps & { isSidebar: boolean }) {
+interface TabBarProps {
+  selectedName: keyof TabParams | undefined;
+  isSidebar: boolean;
+  onSelect: (name: keyof TabParams) => void;
+}
+
+export function TabBar({ selectedName, isSidebar, onSelect }: TabBarProps) {
+  const insets = useSafeAreaInsets();
   const colors = useColors();
   const isInline = useIsShortWindow() && !isSidebar;
   const styles = isSidebar ? sidebarStyles : bottomBarStyles;
+  // The sidebar overlaps the left inset that each screen also adds.
   const safeAreaPadding = isSidebar
-    ? { paddingTop: insets.top, paddingLeft: insets.left }
+    ? { paddingTop: insets.top, paddingLeft: insets.left, marginRight: -insets.left }
     : { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right };
   return (
     <View
@@ -48,7 +49,7 @@ export function TabBar({
       )}
       <View role="tablist" style={styles.tabList}>
         {TABS.map(({ name, label, icon }) => {
-          const isSelected = state.routes[state.index]?.name === name;
+          const isSelected = name === selectedName;
           const color = isSelected ? 'accent' : 'textMuted';
           const selectedStyle = isSidebar
             ? { backgroundColor: colors.accentMuted }
@@ -59,7 +60,7 @@ export function TabBar({
               role="tab"
               aria-label={label}
               aria-selected={isSelected}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => onSelect(name)}
               style={[
                 styles.tab,
                 isInline && bottomBarStyles.inlineTab,
@@ -101,16 +102,9 @@ const bottomBarStyles = StyleSheet.create({
 });
 
 const sidebarStyles = StyleSheet.create({
-  // Changing `tabBarPosition` instead would move the screens on rotation, which reloads a webpage.
-  bar: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    left: 0,
-    borderRightWidth: StyleSheet.hairlineWidth,
-  },
+  bar: { zIndex: 1, borderRightWidth: StyleSheet.hairlineWidth },
   appName: { padding: SPACING.xl },
-  tabList: { width: SIDEBAR_WIDTH - 1, gap: SPACING.xs, paddingHorizontal: SPACING.md },
+  tabList: { width: 215, gap: SPACING.xs, paddingHorizontal: SPACING.md },
   tab: {
     minHeight: 48,
     flexDirection: 'row',

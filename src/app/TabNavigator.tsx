@@ -9,7 +9,7 @@ import type { TabParams } from '../runtime/routes';
 import { Column } from '../ui/Stack';
 import { useSizeClass } from '../ui/theme';
 import { SettingsScreen } from './SettingsScreen';
-import { SIDEBAR_WIDTH, TabBar } from './TabBar';
+import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -27,14 +27,23 @@ export function TabNavigator() {
   const isSidebar = useSizeClass() === 'expanded';
   return (
     <Tab.Navigator
-      screenOptions={{
-        headerShown: false,
-        sceneStyle: { paddingLeft: isSidebar ? SIDEBAR_WIDTH : 0 },
-      }}
+      screenOptions={{ headerShown: false }}
+      // The navigator's own slot would put the tabs after every row of the Library in focus order,
+      // and changing its `tabBarPosition` on rotation would reload a webpage.
+      layout={({ state, navigation, children }) => (
+        <Column fill style={{ flexDirection: isSidebar ? 'row' : 'column-reverse' }}>
+          <TabBar
+            selectedName={state.routes[state.index]?.name}
+            isSidebar={isSidebar}
+            onSelect={(name) => navigation.navigate(name)}
+          />
+          <Column fill>{children}</Column>
+        </Column>
+      )}
       screenLayout={({ route, children }) => (
         <TabContent routeKey={route.key}>{children}</TabContent>
       )}
-      tabBar={(props) => <TabBar {...props} isSidebar={isSidebar} />}
+      tabBar={() => null}
     >
       <Tab.Screen name="Library" component={LibraryScreen} />
       <Tab.Screen name="SetLists" component={SetListsScreen} />

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { Column, Row } from './Stack';
-import { SPACING, useColors, type ColorName } from './theme';
+import { RADIUS, SPACING, useColors, type ColorName } from './theme';
 import { Touchable } from './Touchable';
 
 interface ListRowProps {
@@ -48,7 +48,7 @@ export function ListRow({
     </>
   );
   return (
-    <Row gap="xs" style={[styles.row, { borderColor: colors.divider }]}>
+    <Row gap="sm" style={[styles.row, { borderColor: colors.divider }]}>
       {onPress ? (
         <Touchable onPress={onPress} style={styles.content}>
           {content}
@@ -69,6 +69,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    paddingVertical: SPACING.sm,
+    padding: SPACING.sm,
+    // Keeps the text aligned with the rule, and leaves room for the focus and hover states.
+    marginHorizontal: -SPACING.sm,
+    borderRadius: RADIUS.md,
   },
 });
