@@ -15,6 +15,7 @@ export class ErrorBoundary extends Component<PropsWithChildren, { hasError: bool
     if (!this.state.hasError) return this.props.children;
     return (
       <EmptyState
+        isWholeScreen
         icon={CircleAlert}
         title="Something went wrong"
         description="Your documents, saved markings and place are safe."

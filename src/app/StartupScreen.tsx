@@ -17,6 +17,7 @@ export function StartupScreen({ status, onRetry }: StartupScreenProps) {
     case 'openElsewhere':
       return (
         <EmptyState
+          isWholeScreen
           icon={AppWindow}
           title="Your library is open in another tab"
           description="One tab at a time keeps your markings safe. Close the other tab and this one will continue."
@@ -25,6 +26,7 @@ export function StartupScreen({ status, onRetry }: StartupScreenProps) {
     case 'failed':
       return (
         <EmptyState
+          isWholeScreen
           icon={HardDrive}
           title="Your library could not be opened"
           description="Nothing has been changed. Check that this device has free space. A browser also needs an https address and permission to store site data."

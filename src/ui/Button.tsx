@@ -4,7 +4,15 @@ import { ActivityIndicator, StyleSheet, type ViewProps } from 'react-native';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Stack';
-import { MIN_TARGET_SIZE, RADIUS, SPACING, useColors, useSizeClass, type ColorName } from './theme';
+import {
+  MAX_FONT_SCALE,
+  MIN_TARGET_SIZE,
+  RADIUS,
+  SPACING,
+  useColors,
+  useSizeClass,
+  type ColorName,
+} from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
 
 type ButtonVariant = 'primary' | 'secondary' | 'selected' | 'plain' | 'danger';
@@ -27,6 +35,7 @@ interface ButtonProps extends TouchableProps {
   variant?: ButtonVariant;
   icon?: LucideIcon;
   isBusy?: boolean;
+  maxFontScale?: number;
 }
 
 export function Button({
@@ -34,6 +43,7 @@ export function Button({
   variant = 'secondary',
   icon,
   isBusy,
+  maxFontScale = MAX_FONT_SCALE,
   disabled,
   style,
   ...props
@@ -56,7 +66,12 @@ export function Button({
     >
       {isBusy && <ActivityIndicator aria-hidden size="small" color={colors[text]} />}
       {icon && !isBusy && <Icon icon={icon} size={20} color={text} />}
-      <AppText variant="bodyStrong" color={text} style={styles.label}>
+      <AppText
+        variant="bodyStrong"
+        color={text}
+        style={styles.label}
+        maxFontSizeMultiplier={maxFontScale}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -10,6 +10,8 @@ interface EmptyStateProps {
   icon: LucideIcon;
   title: string;
   description?: string;
+  /** Set if nothing else is on the screen, which makes this its main landmark and heading. */
+  isWholeScreen?: boolean;
   /** Buttons for the next step. */
   children?: ReactNode;
 }
@@ -17,10 +19,11 @@ interface EmptyStateProps {
 const STAFF_LINE_OFFSETS = [8, 20, 32, 44, 56];
 
 /** Fills a screen that has nothing to show, or could not load: an icon on a staff, and a message. */
-export function EmptyState({ icon, title, description, children }: EmptyStateProps) {
+export function EmptyState({ icon, title, description, isWholeScreen, children }: EmptyStateProps) {
   const colors = useColors();
   return (
     <ScrollView
+      role={isWholeScreen ? 'main' : undefined}
       style={{ backgroundColor: colors.background }}
       contentContainerStyle={styles.content}
     >
@@ -32,7 +35,11 @@ export function EmptyState({ icon, title, description, children }: EmptyStatePro
           <Icon icon={icon} size={44} color="accent" />
         </View>
       </View>
-      <AppText variant="title" style={styles.text}>
+      <AppText
+        {...(isWholeScreen && { role: 'heading', 'aria-level': 1 })}
+        variant="title"
+        style={styles.text}
+      >
         {title}
       </AppText>
       {description ? (

@@ -51,7 +51,7 @@ export function Screen({ title, onBack, actions, children }: ScreenProps) {
           >
             {title}
           </AppText>
-          {actions}
+          <Row gap="sm">{actions}</Row>
         </Row>
         {children}
       </Column>
@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
   header: { minHeight: 72, paddingVertical: SPACING.md },
   shortHeader: { minHeight: 52, paddingVertical: SPACING.xs },
   back: { marginLeft: -SPACING.md },
-  stackedTitle: { flex: 1, minWidth: 0 },
+  stackedTitle: { flex: 1 },
   // A tab's title never shrinks: with large text, the actions wrap below it.
   tabTitle: { flexGrow: 1 },
   scrollContent: { gap: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.xxl },

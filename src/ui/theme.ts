@@ -1,4 +1,5 @@
 import { Platform, useWindowDimensions, type TextStyle } from 'react-native';
+import { clampNumber } from '../../protocol/numbers';
 import { useIsDarkScheme } from './colorScheme';
 
 const LIGHT_COLORS = {
@@ -47,6 +48,8 @@ const DARK_COLORS: Colors = {
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const RADIUS = { sm: 3, md: 6, lg: 12, full: 999 } as const;
 export const MIN_TARGET_SIZE = 44;
+/** WCAG's 200 %. At the 357 % that iOS offers, a title would be wider than a phone. */
+export const MAX_FONT_SCALE = 2;
 export const FLOATING_SHADOW = '0 6px 24px rgba(20, 14, 6, 0.24)';
 
 const SERIF_FONT_FAMILY = Platform.select({
@@ -84,10 +87,14 @@ export function useSizeClass(): 'compact' | 'medium' | 'expanded' {
   return width < 900 ? 'medium' : 'expanded';
 }
 
+/** The factor by which the system's text size enlarges the app's text. */
+export function useFontScale(): number {
+  return clampNumber(useWindowDimensions().fontScale, 1, MAX_FONT_SCALE);
+}
+
 /** `true` on the smallest phones, and on others with large text. */
 export function useIsNarrowWindow(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / Math.max(1, fontScale) < 360;
+  return useWindowDimensions().width / useFontScale() < 360;
 }
 
 /** `true` on a phone in landscape. */

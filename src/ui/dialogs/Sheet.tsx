@@ -115,8 +115,7 @@ const styles = StyleSheet.create({
     paddingLeft: SHEET_PADDING,
     paddingBottom: SPACING.sm,
   },
-  // Without `minWidth`, a browser lets one long word push the Close button off the screen.
-  title: { flex: 1, minWidth: 0, marginVertical: SPACING.sm },
+  title: { flex: 1, marginVertical: SPACING.sm },
   content: { gap: SPACING.lg, padding: SHEET_PADDING, paddingTop: SPACING.xs },
   footer: {
     justifyContent: 'flex-end',

@@ -2,7 +2,14 @@ import { FlatList, StyleSheet } from 'react-native';
 import { formatTimeAgo } from '../../../core/formatting';
 import type { DocumentRecord } from '../../../storage/schemas/document';
 import { AppText } from '../../../ui/AppText';
-import { SPACING, useScreenPadding, useSizeClass } from '../../../ui/theme';
+import {
+  RADIUS,
+  SPACING,
+  useColors,
+  useFontScale,
+  useScreenPadding,
+  useSizeClass,
+} from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { describeExtent, type LibraryEntry } from '../libraryEntries';
 import { CloudMark } from './CloudMark';
@@ -12,6 +19,7 @@ import { Thumbnail } from './Thumbnail';
 import { useEntryActions } from './useEntryActions';
 
 const CARD_WIDTHS = { compact: 104, medium: 148, expanded: 148 };
+const CARD_PADDING = 6;
 
 /** Returns 0 for a score or a webpage, which is not read once from start to end. */
 function getReadPct({ type, lastPage, pageCount }: DocumentRecord): number {
@@ -22,8 +30,9 @@ function getReadPct({ type, lastPage, pageCount }: DocumentRecord): number {
 /** A row of first pages that scrolls sideways. */
 export function DocumentShelf({ entries }: { entries: LibraryEntry[] }) {
   const actions = useEntryActions();
-  const width = CARD_WIDTHS[useSizeClass()];
+  const width = CARD_WIDTHS[useSizeClass()] * useFontScale();
   const padding = useScreenPadding();
+  const colors = useColors();
   return (
     <FlatList
       horizontal
@@ -32,17 +41,28 @@ export function DocumentShelf({ entries }: { entries: LibraryEntry[] }) {
       initialNumToRender={7}
       keyboardShouldPersistTaps="handled"
       style={{ marginHorizontal: -padding }}
-      contentContainerStyle={[styles.content, { paddingHorizontal: padding, gap: 0.75 * padding }]}
+      contentContainerStyle={[
+        styles.content,
+        { paddingHorizontal: padding - CARD_PADDING, gap: 0.75 * padding - 2 * CARD_PADDING },
+      ]}
       renderItem={({ item: entry }) => {
         const { document } = entry;
         const readPct = getReadPct(document);
         return (
           <Touchable
-            style={{ width }}
+            style={[styles.card, { width: width + 2 * CARD_PADDING }]}
             onPress={() => actions.openEntry(entry)}
             onLongPress={() => actions.showEntryMenu(entry)}
           >
             <Thumbnail document={document} width={width} />
+            {readPct > 0 && (
+              <AppText
+                aria-hidden
+                variant="captionStrong"
+                color="onAccent"
+                style={[styles.progress, { backgroundColor: colors.accent }]}
+              >{`${readPct}%`}</AppText>
+            )}
             <AppText variant="itemTitle" numberOfLines={2} style={styles.title}>
               {document.title}
             </AppText>
@@ -50,9 +70,7 @@ export function DocumentShelf({ entries }: { entries: LibraryEntry[] }) {
             <AppText variant="caption" color="textMuted">
               {document.lastOpenedAt && formatTimeAgo(document.lastOpenedAt)}
             </AppText>
-            {readPct > 0 && (
-              <AppText variant="caption" color="accent">{`${readPct}% read`}</AppText>
-            )}
+
             <CloudMark document={document} />
           </Touchable>
         );
@@ -62,6 +80,14 @@ export function DocumentShelf({ entries }: { entries: LibraryEntry[] }) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+  content: { paddingBottom: SPACING.xs },
+  card: { padding: CARD_PADDING, borderRadius: RADIUS.md },
+  progress: {
+    position: 'absolute',
+    top: CARD_PADDING,
+    right: CARD_PADDING,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADIUS.sm,
+  },
   title: { marginTop: SPACING.sm, marginBottom: 2, fontSize: 16, lineHeight: 21 },
 });

@@ -46,7 +46,13 @@ export function EditorHeader({ history, viewport, isSaving, onSave, onCancel }: 
   return (
     <Row style={styles.header}>
       <Row fill={isWide}>
-        <Button label="Cancel" variant="plain" style={styles.cancel} onPress={onCancel} />
+        <Button
+          label="Cancel"
+          maxFontScale={1.3}
+          variant="plain"
+          style={styles.cancel}
+          onPress={onCancel}
+        />
       </Row>
       <Row fill={!isWide} style={styles.pager}>
         <IconButton
@@ -95,7 +101,13 @@ export function EditorHeader({ history, viewport, isSaving, onSave, onCancel }: 
           disabled={!hasMarkings(annotation)}
           onPress={() => void clearPage()}
         />
-        <Button label="Save" variant="primary" isBusy={isSaving} onPress={onSave} />
+        <Button
+          label="Save"
+          maxFontScale={1.3}
+          variant="primary"
+          isBusy={isSaving}
+          onPress={onSave}
+        />
       </Row>
     </Row>
   );

@@ -43,8 +43,8 @@ export function PreviewSection({ draft, onChange }: DraftFieldsProps) {
       <Column gap="md">
         {isLive && <CameraNotice onDismiss={() => setIsLive(false)} />}
         <FacePreview height={200} isLive={isLive} />
-        <Row gap="md">
-          <Column fill>
+        <Row gap="md" wrap>
+          <Column style={{ flexGrow: 1, flexBasis: 140 }}>
             <AppText aria-live="polite" variant="caption" color="textMuted">
               {isLive
                 ? `Turns: ${turnCounts.forward} forward, ${turnCounts.back} back`

@@ -1,11 +1,11 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { SearchIndex } from '../../../../core/SearchIndex';
 import { AppText } from '../../../../ui/AppText';
 import { SHEET_PADDING } from '../../../../ui/dialogs/Sheet';
 import { ListRow } from '../../../../ui/ListRow';
 import { SearchField } from '../../../../ui/SearchField';
-import { SPACING } from '../../../../ui/theme';
+import { SPACING, useFontScale } from '../../../../ui/theme';
 import type { ItemTarget } from '../../ViewSequence';
 
 /** A position in the reading plan that the user can jump to. */
@@ -66,7 +66,7 @@ interface DestinationListProps {
 /** Opens at the current destination. A long list, such as a fake book's tunes, can be searched. */
 export function DestinationList({ destinations, emptyMessage, onSelect }: DestinationListProps) {
   const [query, setQuery] = useState('');
-  const rowHeight = ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale);
+  const rowHeight = ROW_HEIGHT * useFontScale();
   const index = useMemo(() => new SearchIndex(destinations, ({ title }) => title), [destinations]);
   const currentIndex = query === '' ? destinations.findIndex(({ isCurrent }) => isCurrent) : 0;
 
