@@ -87,7 +87,7 @@ function findUncompiledIosSources(): string[] {
 }
 
 rmSync(CODEGEN_DIRECTORY, { recursive: true, force: true });
-runReactNativeCli('codegen', { outputPath: CODEGEN_DIRECTORY });
+runReactNativeCli('codegen', { outputPath: CODEGEN_DIRECTORY }, `${CODEGEN_DIRECTORY}/temporary`);
 
 const moduleNames = Object.keys(packageJson.codegenConfig.ios.modulesProvider);
 const problems = [

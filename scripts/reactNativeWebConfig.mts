@@ -7,6 +7,21 @@ import { ASSETS_DIRECTORY } from './paths';
 // The `.web` variants belong to React Native libraries; this project has none.
 const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.mjs', '.web.js', '.tsx', '.ts', '.mjs', '.js'];
 
+/** Babel takes most of a build's time, and the test server builds twice in one process. */
+const transformCache = new Map<string, Awaited<ReturnType<typeof transformWorklets>>>();
+
+async function transformWorklets(code: string, filename: string) {
+  const result = await transformAsync(code, {
+    filename,
+    babelrc: false,
+    configFile: false,
+    sourceMaps: true,
+    parserOpts: { plugins: ['jsx', 'typescript'] },
+    plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
+  });
+  return result?.code ? { code: result.code, map: result.map } : null;
+}
+
 /** Libraries publish their worklets untransformed, so the Babel plugin must also run on them. */
 function createWorkletsPlugin(): Plugin {
   return {
@@ -20,15 +35,10 @@ function createWorkletsPlugin(): Plugin {
         code: /['"]worklet['"]|useAnimated|useDerivedValue/,
       },
       async handler(code, filename) {
-        const result = await transformAsync(code, {
-          filename,
-          babelrc: false,
-          configFile: false,
-          sourceMaps: true,
-          parserOpts: { plugins: ['jsx', 'typescript'] },
-          plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
-        });
-        return result?.code ? { code: result.code, map: result.map } : null;
+        const key = filename + code;
+        if (!transformCache.has(key))
+          transformCache.set(key, await transformWorklets(code, filename));
+        return transformCache.get(key);
       },
     },
   };

@@ -10,20 +10,11 @@ import {
   openApp,
   openDocument,
 } from '../support/appActions';
-import {
-  buildProductionApp,
-  installApp,
-  startProductionSite,
-  type ProductionSite,
-} from '../support/productionSite';
+import { installApp, startProductionSite, type ProductionSite } from '../support/productionSite';
 
 const UPDATED_TITLE = 'Updated app';
 
 let site: ProductionSite;
-
-// One worker runs these tests, so that they share one build.
-test.describe.configure({ mode: 'default' });
-test.beforeAll(buildProductionApp);
 
 test.beforeEach(async ({ page }) => {
   site = await startProductionSite();

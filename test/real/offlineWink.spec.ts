@@ -4,7 +4,7 @@ import { importFiles, openApp, openDocument } from '../support/appActions';
 import { launchWithCamera } from '../support/cameraActions';
 import { requireDataDirectory } from '../support/externalData';
 import { enableGestures } from '../support/faceActions';
-import { buildProductionApp, installApp, startProductionSite } from '../support/productionSite';
+import { installApp, startProductionSite } from '../support/productionSite';
 
 const resolveFacePath = requireDataDirectory('FACES_DIR');
 
@@ -12,7 +12,6 @@ const resolveFacePath = requireDataDirectory('FACES_DIR');
 const WINK_TIMEOUT_MS = 5 * 15_400;
 
 test('after one visit, a real wink turns a page with the server stopped', async () => {
-  await buildProductionApp();
   const site = await startProductionSite();
   await using browser = await launchWithCamera(resolveFacePath('camera/right-wink.mjpeg'));
   const page = await browser.newPage({ permissions: ['camera'] });

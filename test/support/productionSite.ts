@@ -1,12 +1,10 @@
-import { execFile } from 'node:child_process';
 import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { promisify } from 'node:util';
 import type { Page } from '@playwright/test';
 import Fastify from 'fastify';
-import { WEB_OUTPUT_DIRECTORY } from '../../scripts/paths';
 import { webApp } from '../../server/routes/webApp';
+import { PRODUCTION_BUILD_DIRECTORY } from './addresses';
 import { openApp } from './appActions';
 
 export interface ProductionSite {
@@ -16,15 +14,10 @@ export interface ProductionSite {
   stop: () => Promise<void>;
 }
 
-/** The test server's build has no service worker, so tests of it need the production build. */
-export async function buildProductionApp(): Promise<void> {
-  await promisify(execFile)(process.execPath, ['--import', 'tsx', 'scripts/buildWeb.mts']);
-}
-
 /** Serves the production build with the backend's headers. `/files` stands for its API. */
 export async function startProductionSite(): Promise<ProductionSite> {
   const directory = await mkdtemp(path.join(tmpdir(), 'production-site-'));
-  await cp(WEB_OUTPUT_DIRECTORY, directory, { recursive: true });
+  await cp(PRODUCTION_BUILD_DIRECTORY, directory, { recursive: true });
   const server = Fastify({ forceCloseConnections: true });
   server.get('/files', () => 'API response');
   await server.register(webApp, { directory });

@@ -33,7 +33,9 @@ async function createSession(driverUrl: string): Promise<string> {
 /** WebKitGTK, the engine of iOS's WebView. Needs `WebKitWebDriver` and `xvfb-run` on PATH. */
 export async function launchWebKitWebView(): Promise<WebViewDriver> {
   const port = TEST_PORT + 5 + test.info().parallelIndex;
-  const { pid } = spawn('xvfb-run', ['--auto-servernum', 'WebKitWebDriver', `--port=${port}`], {
+  // When xvfb-run is killed, it leaves the temporary directory of its default authority file.
+  const xvfbArgs = ['--auto-servernum', `--auth-file=${test.info().outputPath('Xauthority')}`];
+  const { pid } = spawn('xvfb-run', [...xvfbArgs, 'WebKitWebDriver', `--port=${port}`], {
     detached: true,
     stdio: 'ignore',
   });
