@@ -201,6 +201,15 @@ describe('a file that the library already has', () => {
     expect(getFilePaths()).toEqual([localPath]);
   });
 
+  test('replaces a damaged file of the same size', async () => {
+    const { localPath, sizeBytes, sha256 } = await library.importDocument(original);
+    await library.fileStore.writeFile(localPath ?? '', new Uint8Array(sizeBytes));
+
+    await library.importDocument(copy);
+
+    expect(await library.fileStore.hashFile(localPath ?? '')).toBe(sha256);
+  });
+
   test('replaces a file that has gone missing', async () => {
     const { localPath } = await library.importDocument(original);
     library.fileStore.files.clear();

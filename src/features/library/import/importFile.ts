@@ -18,6 +18,9 @@ import { readFileContent, type FileContent, type PasswordPrompt } from './readFi
 /** The rest of the progress is hashing the file and opening it. */
 const COPY_PROGRESS_SHARE = 0.7;
 
+/** The `updatedAt` of an outline's tunes, so that a restore prefers any list that was edited. */
+const UNEDITED_AT = new Date(0).toISOString();
+
 interface ImportOptions extends ProgressOptions {
   askForPassword: PasswordPrompt;
 }
@@ -62,7 +65,7 @@ export async function importFile(
     const localPath = getDocumentPath(id, identity.type);
 
     if (existing) {
-      if (await hasLocalFile(fileStore, existing)) return { status: 'duplicate', documentId: id };
+      if (await hasIntactFile(fileStore, existing)) return { status: 'duplicate', documentId: id };
       await storeFile(localPath, () => database.updateRecord(DOCUMENTS, id, () => ({ localPath })));
     } else {
       const content = await readFileContent(
@@ -89,6 +92,12 @@ export async function hasLocalFile(
   return (await fileStore.getFileSize(document.localPath)) === document.sizeBytes;
 }
 
+async function hasIntactFile(fileStore: FileStore, document: DocumentRecord): Promise<boolean> {
+  const { localPath, sha256 } = document;
+  if (localPath === null || !(await hasLocalFile(fileStore, document))) return false;
+  return (await fileStore.hashFile(localPath)) === sha256;
+}
+
 function chooseTitle(embeddedTitle: string | null, fileName: string): string {
   const baseName = fileName.replace(/(\.(pdf|epub))+$/i, '');
   return normalizeTitle(embeddedTitle ?? '') || normalizeTitle(baseName) || 'Untitled';
@@ -104,6 +113,6 @@ async function addDocument(
   await cacheStore.setMany({ [getThumbnailKey(fields.id)]: thumbnail }).catch(() => undefined);
   await database.commitBatch((batch) => {
     batch.putRecord(DOCUMENTS, createDocumentFields(fields));
-    if (tunes.length > 0) batch.putRecord(TUNE_LISTS, { id: fields.id, tunes });
+    if (tunes.length > 0) batch.putRecord(TUNE_LISTS, { id: fields.id, tunes }, UNEDITED_AT);
   });
 }
