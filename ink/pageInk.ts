@@ -61,6 +61,10 @@ export const pageInkSchema = z.object({
 });
 export type PageInk = z.infer<typeof pageInkSchema>;
 
-export function hasMarkings({ strokes, notes }: PageInk): boolean {
-  return strokes.length > 0 || notes.length > 0;
+export function countMarkings({ strokes, notes }: PageInk): number {
+  return strokes.length + notes.length;
+}
+
+export function hasMarkings(ink: PageInk): boolean {
+  return countMarkings(ink) > 0;
 }

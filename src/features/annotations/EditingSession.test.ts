@@ -13,6 +13,8 @@ import { openEditingSession } from './openEditingSession';
 const DOCUMENT_ID = 'score';
 const STROKE = createStroke('pen', '0.1 0.1 0.2 0.2');
 const RESTORED_STROKE = createStroke('pen', '0.5 0.5');
+/** A restored record keeps the time of its last edit. */
+const BACKUP_TIME = '2020-01-01T00:00:00.000Z';
 const MARKED_PAGE = { documentId: DOCUMENT_ID, page: 1, strokes: [STROKE] };
 
 let store: MemoryKeyValueStore;
@@ -30,7 +32,7 @@ async function openSession(): Promise<EditingSession> {
 
 async function restoreOtherVersion(): Promise<void> {
   const restored = { ...session.history.getCurrentPage(), strokes: [RESTORED_STROKE] };
-  await database.commitBatch((batch) => batch.putRecord(ANNOTATIONS, restored));
+  await database.commitBatch((batch) => batch.putRecord(ANNOTATIONS, restored, BACKUP_TIME));
 }
 
 async function readStored(definition: typeof ANNOTATIONS) {
@@ -86,6 +88,16 @@ test('a recovered draft keeps ink that was restored after it', async () => {
   expect((await openSession()).listChangedPages()).toMatchObject([
     { strokes: [STROKE, RESTORED_STROKE] },
   ]);
+});
+
+test('a recovered draft does not bring back the saved ink that it had cleared', async () => {
+  await session.saveChanges();
+  session = await openSession();
+  session.startDrafts(appVisibility, () => undefined);
+  session.history.changeInk({ strokes: [] });
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect((await openSession()).listChangedPages()).toMatchObject([{ strokes: [] }]);
 });
 
 test('Save keeps ink that was restored during editing', async () => {

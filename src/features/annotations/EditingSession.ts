@@ -1,4 +1,5 @@
 import { mergeInk } from '../../../ink/mergeInk';
+import { countMarkings } from '../../../ink/pageInk';
 import type { ViewerCommands } from '../../core/ViewerClient';
 import type { AppVisibility } from '../../ports/device';
 import type { Database } from '../../storage/Database';
@@ -81,7 +82,11 @@ export class EditingSession {
   private async writeDraft(): Promise<void> {
     const { pages } = this.history.state.getState();
     if (this.isFinishing || pages === this.draftedPages) return;
-    await replaceDrafts(this.dependencies.database, this.documentId, this.listChangedPages());
+    const drafts = this.savedPages.flatMap((savedPage, index) => {
+      const page = pages[index] ?? savedPage;
+      return page === savedPage ? [] : { ...page, baseMarkingCount: countMarkings(savedPage) };
+    });
+    await replaceDrafts(this.dependencies.database, this.documentId, drafts);
     this.draftedPages = pages;
   }
 }

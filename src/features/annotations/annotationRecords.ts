@@ -1,19 +1,22 @@
 import { hasMarkings } from '../../../ink/pageInk';
-import type { CollectionDefinition } from '../../storage/collectionDefinition';
+import type { CollectionDefinition, RecordFields } from '../../storage/collectionDefinition';
 import type { Database } from '../../storage/Database';
 import {
   ANNOTATION_DRAFTS,
   ANNOTATIONS,
   getAnnotationIdPrefix,
   type Annotation,
+  type AnnotationDraft,
   type AnnotationFields,
 } from '../../storage/schemas/annotation';
 import type { WriteBatch } from '../../storage/WriteBatch';
 
-type Definition = CollectionDefinition<Annotation>;
-
 /** Returns a document's loaded annotations or drafts, in page order. */
-function listAnnotations(database: Database, definition: Definition, documentId: string) {
+function listAnnotations<Value extends Annotation>(
+  database: Database,
+  definition: CollectionDefinition<Value>,
+  documentId: string,
+) {
   return database
     .getCollection(definition)
     .getRecords()
@@ -21,11 +24,11 @@ function listAnnotations(database: Database, definition: Definition, documentId:
     .sort((first, second) => first.page - second.page);
 }
 
-export async function loadAnnotations(
+export async function loadAnnotations<Value extends Annotation>(
   database: Database,
-  definition: Definition,
+  definition: CollectionDefinition<Value>,
   documentId: string,
-): Promise<Annotation[]> {
+): Promise<Value[]> {
   await database.loadCollection(definition, getAnnotationIdPrefix(documentId));
   return listAnnotations(database, definition, documentId);
 }
@@ -36,15 +39,15 @@ function deleteDrafts(database: Database, batch: WriteBatch, documentId: string)
   }
 }
 
-/** Makes `pages` the document's only drafts. Its drafts must be loaded. */
+/** The document's drafts must be loaded. */
 export function replaceDrafts(
   database: Database,
   documentId: string,
-  pages: AnnotationFields[],
+  drafts: RecordFields<AnnotationDraft>[],
 ): Promise<void> {
   return database.commitBatch((batch) => {
     deleteDrafts(database, batch, documentId);
-    for (const page of pages) batch.putRecord(ANNOTATION_DRAFTS, page);
+    for (const draft of drafts) batch.putRecord(ANNOTATION_DRAFTS, draft);
   });
 }
 

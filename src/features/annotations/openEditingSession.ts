@@ -1,4 +1,5 @@
 import { mergeInk } from '../../../ink/mergeInk';
+import { countMarkings } from '../../../ink/pageInk';
 import { UserFacingError } from '../../core/errors';
 import { createUuid } from '../../core/uuid';
 import type { ViewerCommands } from '../../core/ViewerClient';
@@ -7,6 +8,7 @@ import {
   ANNOTATIONS,
   getAnnotationId,
   type Annotation,
+  type AnnotationDraft,
   type AnnotationFields,
 } from '../../storage/schemas/annotation';
 import { DOCUMENTS } from '../../storage/schemas/document';
@@ -69,13 +71,13 @@ async function listTextPages(
 }
 
 /** A restore from the cloud may have changed the page since the draft was written. */
-function recoverDraft(draft: Annotation, saved: Annotation | undefined): AnnotationFields {
-  return saved && saved.updatedAt > draft.updatedAt
+function recoverDraft(draft: AnnotationDraft, saved: Annotation | undefined): AnnotationFields {
+  return saved && countMarkings(saved) !== draft.baseMarkingCount
     ? { ...draft, ...mergeInk(draft, saved) }
     : draft;
 }
 
-function indexById(annotations: Annotation[]): Map<string, Annotation> {
+function indexById<Value extends Annotation>(annotations: Value[]): Map<string, Value> {
   return new Map(annotations.map((annotation) => [annotation.id, annotation]));
 }
 

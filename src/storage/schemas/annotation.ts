@@ -23,10 +23,16 @@ export const ANNOTATIONS: CollectionDefinition<Annotation> = {
   schema: annotationSchema,
 };
 
+const annotationDraftSchema = annotationSchema.extend({
+  /** The strokes and notes of the saved page when editing began. A restore only adds to them. */
+  baseMarkingCount: z.int().min(0).optional(),
+});
+export type AnnotationDraft = z.infer<typeof annotationDraftSchema>;
+
 /** The unsaved state of the annotation with the same ID. */
-export const ANNOTATION_DRAFTS: CollectionDefinition<Annotation> = {
+export const ANNOTATION_DRAFTS: CollectionDefinition<AnnotationDraft> = {
   name: 'annotationDraft',
-  schema: annotationSchema,
+  schema: annotationDraftSchema,
 };
 
 /** The `idPrefix` with which `loadCollection` loads one document's annotations or drafts. */
