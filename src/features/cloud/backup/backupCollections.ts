@@ -57,7 +57,7 @@ const KEYED_BY_DOCUMENT = {
   }),
 };
 
-/** Parents come first, so that an interrupted restore leaves no record without them. */
+/** Parents come first, so that an interrupted restore leaves no new record without them. */
 export const BACKUP_COLLECTIONS = [
   defineCollection(DOCUMENTS, {
     ...KEYED_BY_DOCUMENT,

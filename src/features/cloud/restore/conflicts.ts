@@ -33,6 +33,7 @@ export function mergeDocuments(conflict: Conflict<DocumentRecord>): DocumentReco
     ...selectLater('lastOpenedAt'),
     title,
     renamedAt,
+    openCount: Math.max(local.openCount, restored.openCount),
     updatedAt: selectNewer(conflict).updatedAt,
   };
 }

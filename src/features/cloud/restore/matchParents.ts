@@ -2,6 +2,7 @@ import type { CollectionDefinition, StoredRecord } from '../../../storage/collec
 import type { Database } from '../../../storage/Database';
 import { DOCUMENTS, type DocumentRecord } from '../../../storage/schemas/document';
 import { SET_LISTS } from '../../../storage/schemas/setList';
+import { formatAddress } from '../../web/webAddress';
 import type { BackupRecords } from './downloadRecords';
 
 /** A document's ID becomes part of a file name. */
@@ -27,7 +28,7 @@ export function wasDeletedLater(
 }
 
 function getContentKey({ sha256, url, id }: DocumentRecord): string {
-  return sha256 ?? url ?? id;
+  return url === null ? (sha256 ?? id) : formatAddress(url);
 }
 
 /** Matches documents by ID, and then by file hash or address. Set lists match only by ID. */

@@ -1,5 +1,7 @@
 import type { StoredRecord } from '../../../storage/collectionDefinition';
 import type { Database } from '../../../storage/Database';
+import { DOCUMENTS } from '../../../storage/schemas/document';
+import { SET_LISTS } from '../../../storage/schemas/setList';
 import type { WriteBatch } from '../../../storage/WriteBatch';
 import { BACKUP_COLLECTIONS, type BackupCollection } from '../backup/backupCollections';
 import { commitInBatches } from '../commitInBatches';
@@ -49,7 +51,9 @@ function mergeRecord(merge: Merge, batch: WriteBatch, backupRecord: StoredRecord
   const local = database.getCollection(rules.definition).getRecord(record.id);
   if (local) {
     // Under another ID the document was imported again, so its records started from nothing.
-    const isDescendant = isOwnBackup && record.id === backupRecord.id;
+    // A newer version comes from a device that was cloned from this one, with its device ID.
+    const isDescendant =
+      isOwnBackup && record.id === backupRecord.id && local.updatedAt >= record.updatedAt;
     const conflict = { local, restored: record, keepsBothSides: includesDeleted || !isDescendant };
     record = rules.resolveConflict?.(conflict) ?? selectNewer(conflict);
   } else if (wasDeletedLater(database, rules.definition, record)) {
@@ -65,6 +69,15 @@ function mergeRecord(merge: Merge, batch: WriteBatch, backupRecord: StoredRecord
   return true;
 }
 
+function isUndeletedParent({ database, rules, addedIds }: Merge, record: StoredRecord): boolean {
+  const isParent = [DOCUMENTS.name, SET_LISTS.name].includes(rules.definition.name);
+  return (
+    isParent &&
+    addedIds.has(record.id) &&
+    database.getCollection(rules.definition).getEntry(record.id)?.status === 'tombstone'
+  );
+}
+
 /** Merges a backup into the library, by the rules in docs/cloud.md. It is idempotent. */
 export async function mergeRecords(
   database: Database,
@@ -74,6 +87,12 @@ export async function mergeRecords(
   for (const { definition } of BACKUP_COLLECTIONS) await database.loadCollection(definition);
   const parents = matchParents(database, backup, options.includesDeleted);
   let changedCount = 0;
+  const commitRecords = (merge: Merge, records: StoredRecord[]) =>
+    commitInBatches(database, records, (batch, record) => {
+      if (mergeRecord(merge, batch, record)) changedCount += 1;
+    });
+
+  const undeletions = new Map<Merge, StoredRecord[]>();
   for (const rules of BACKUP_COLLECTIONS) {
     const merge = { ...options, ...parents, database, rules };
     const collection = backup.getCollection(rules.definition);
@@ -82,9 +101,17 @@ export async function mergeRecords(
     await commitInBatches(database, tombstones, (batch, tombstone) => {
       if (mergeTombstone(merge, batch, tombstone)) changedCount += 1;
     });
-    await commitInBatches(database, collection.getRecords(), (batch, record) => {
-      if (mergeRecord(merge, batch, record)) changedCount += 1;
-    });
+    const records = collection.getRecords();
+    undeletions.set(
+      merge,
+      records.filter((record) => isUndeletedParent(merge, record)),
+    );
+    await commitRecords(
+      merge,
+      records.filter((record) => !isUndeletedParent(merge, record)),
+    );
   }
+  // A parent's tombstone tells the next attempt that its records have not all been restored yet.
+  for (const [merge, records] of undeletions) await commitRecords(merge, records);
   return { changedCount, skippedCount: parents.skippedIds.size };
 }

@@ -3,6 +3,7 @@ import {
   createDirectoryLibrary,
   installFakeClock,
 } from '../../../../test/support/CloudDevice';
+import { createFakePdf, FakeEngine } from '../../../../test/support/library/FakeEngine';
 import { ANNOTATIONS } from '../../../storage/schemas/annotation';
 import { BOOKMARKS } from '../../../storage/schemas/bookmark';
 import { DISPLAY_SETTINGS } from '../../../storage/schemas/displaySettings';
@@ -12,6 +13,7 @@ import { SET_LIST_ITEMS, SET_LISTS } from '../../../storage/schemas/setList';
 import { TUNE_LISTS } from '../../../storage/schemas/tuneList';
 import { updateSettings } from '../../../storage/settings';
 import { deleteDocument, renameDocument } from '../../library/documentChanges';
+import { importFile } from '../../library/import/importFile';
 import { createStep } from '../../reader/playingOrder';
 import { BACKUP_COLLECTIONS } from '../backup/backupCollections';
 
@@ -28,6 +30,9 @@ const createTune = (title: string, page: number) => ({ title, startPage: page, e
 const listTitles = (device: CloudDevice) => device.getRecords(DOCUMENTS).map(({ title }) => title);
 const listInkColors = (device: CloudDevice) =>
   device.getRecords(ANNOTATIONS).flatMap(({ strokes }) => strokes.map(({ color }) => color));
+
+const countRecords = (device: CloudDevice) =>
+  BACKUP_COLLECTIONS.map(({ definition }) => device.getRecords(definition).length);
 
 function deleteScore({ storage }: CloudDevice): Promise<void> {
   return deleteDocument(storage, score.id);
@@ -138,10 +143,36 @@ describe('on a device that imported the same content by itself', () => {
     expect(phone.getRecords(TUNE_LISTS)).toMatchObject([{ tunes }]);
   });
 
+  it('keeps the open count when the device has opened the file once', async () => {
+    await tablet.putRecord(DOCUMENTS, { ...score, openCount: 40, lastOpenedAt: score.createdAt });
+    const copy = await phone.addDocument('Sonata');
+    await phone.putRecord(DOCUMENTS, { ...copy, openCount: 1, lastOpenedAt: copy.createdAt });
+    await restoreTabletOnPhone();
+
+    expect(phone.getRecords(DOCUMENTS)).toMatchObject([{ openCount: 40 }]);
+  });
+
+  it("prefers edited tunes to those that its import took from the file's outline", async () => {
+    const outline = [{ title: 'Track 1', depth: 0, pageIndex: 2, anchor: null }];
+    const file = createFakePdf('Book.pdf', { outline });
+    const importBook = ({ storage }: CloudDevice) =>
+      importFile({ ...storage, viewer: new FakeEngine() }, file, { askForPassword: jest.fn() });
+    const tunes = [createTune('Solar', 2)];
+    await tablet.putRecord(TUNE_LISTS, { id: (await importBook(tablet)).documentId, tunes });
+    advanceClock();
+    await importBook(phone);
+    await restoreTabletOnPhone();
+
+    expect(phone.getRecords(TUNE_LISTS)[0]).toMatchObject({ tunes });
+  });
+
   it('matches webpages by address', async () => {
     const fields = { title: 'Recipe', type: 'web', url: 'https://example.com/' } as const;
     await tablet.putRecord(DOCUMENTS, createDocumentFields(fields));
-    await phone.putRecord(DOCUMENTS, createDocumentFields(fields));
+    await phone.putRecord(
+      DOCUMENTS,
+      createDocumentFields({ ...fields, url: 'https://www.example.com/' }),
+    );
     await restoreTabletOnPhone();
     expect(listTitles(phone)).toEqual(['Recipe', 'Sonata']);
   });
@@ -230,6 +261,20 @@ describe('on a device that has restored before', () => {
     expect(listInkColors(phone)).toEqual([BLACK]);
   });
 
+  it.each([1, 2, 3, 4, 5])('completes a restore that stopped after %i writes', async (count) => {
+    await deleteScore(phone);
+    advanceClock();
+    await tablet.putRecord(DOCUMENTS, { ...score, lastPage: 1 });
+    let writeCount = 0;
+    phone.storage.recordStore.beforeWrite = () =>
+      writeCount++ === count ? Promise.reject(new Error('ENOSPC')) : Promise.resolve();
+    await expect(restoreTabletOnPhone()).rejects.toThrow('no space left');
+
+    await restoreTabletOnPhone();
+
+    expect(countRecords(phone)).toEqual(countRecords(tablet));
+  });
+
   it('downloads a file that has gone missing', async () => {
     await phone.storage.fileStore.deleteFile(score.localPath);
     await restoreTabletOnPhone();
@@ -260,4 +305,18 @@ it('keeps the ink of its own backup and of a file that was deleted and imported 
   await tablet.saveInk((await tablet.addDocument('Sonata')).id, [RED]);
   await tablet.restoreBackup(backupId);
   expect(listInkColors(tablet).sort()).toEqual([BLACK, RED]);
+});
+
+it('keeps the ink of both when a device was set up as a copy of the other', async () => {
+  await tablet.createBackup();
+  for (const entry of tablet.storage.recordStore.values)
+    phone.storage.recordStore.values.set(...entry);
+  phone = await phone.restart();
+  await phone.saveInk(score.id, [BLACK, BLUE]);
+  advanceClock();
+  await tablet.saveInk(score.id, [BLACK, RED]);
+
+  await restoreTabletOnPhone();
+
+  expect(listInkColors(phone)).toEqual([BLACK, BLUE, RED]);
 });
