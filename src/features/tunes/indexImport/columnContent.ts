@@ -2,6 +2,8 @@ import type { IndexRow } from './indexTable';
 import { parsePageCell } from './pageCell';
 
 const MAX_TUNE_PAGE_SPAN = 100;
+/** Columns are compared in pairs, which takes half a minute for 100 long ones. */
+const MAX_COMPARED_COLUMN_COUNT = 12;
 const MIN_YEAR = 1400;
 const MIN_TUNES_PER_BOOK = 10;
 /** Without the book, at least this many times as many pages would be shared by several tunes. */
@@ -63,7 +65,9 @@ export function guessLastPageColumn(
 
 /** Prefers a column that another one completes to ranges, and avoids row counters and years. */
 export function guessFirstPageColumn(columns: ColumnContent[]): ColumnContent | undefined {
-  const numericColumns = columns.filter((column) => column.isNumeric);
+  const numericColumns = columns
+    .filter((column) => column.isNumeric)
+    .slice(0, MAX_COMPARED_COLUMN_COUNT);
   const getSum = ({ numbers }: ColumnContent) =>
     numbers.reduce<number>((sum, number) => sum + (number ?? 0), 0);
   const candidates = numericColumns
@@ -75,7 +79,8 @@ export function guessFirstPageColumn(columns: ColumnContent[]): ColumnContent | 
   const rangeStarts = candidates
     .filter(
       (column) =>
-        column.distinctCount > 0.8 * maxDistinctCount && guessLastPageColumn(columns, column),
+        column.distinctCount > 0.8 * maxDistinctCount &&
+        guessLastPageColumn(numericColumns, column),
     )
     .sort((first, second) => getSum(first) - getSum(second));
   return (

@@ -69,6 +69,11 @@ test('a last page just before the first means a shared page', async () => {
   expect(tunes).toEqual(['Oleo 2-2', 'Solar 2-3']);
 });
 
+test.each(['1,002', '1.002', '1 002', '1\u00a0002,00'])('reads %s as one page', async (cell) => {
+  const { tunes } = await readIndex(`Oleo;999\nSolar;${cell}`, { pageCount: 1003 });
+  expect(tunes).toEqual(['Oleo 999-1001', 'Solar 1002-1003']);
+});
+
 test('adds the page offset', async () => {
   expect((await readIndex(PLAIN_INDEX, { pageOffset: -2 })).tunes).toEqual([
     'Águas 1-2',

@@ -8,6 +8,7 @@ export interface PageNumbers {
 const PAGE_PREFIX_PATTERN = /^(pp?|pg|pages?)\.?\s*/i;
 /** A spreadsheet's number format may add ".0" or ",00". */
 const ZERO_FRACTION_PATTERN = /[.,]0{1,2}$/;
+const GROUPED_THOUSANDS_PATTERN = /\b(\d)[,. ](\d{3})\b/g;
 const RANGE_PATTERN = /^(\d{1,6})(?:\s*(?:[-‐‑–—−]|to)\s*(\d{1,6}))?$/;
 const DATE_PATTERN =
   /^(\d{1,4}[./-]\d{1,2}[./-]\d{0,4}|\d{1,2}[-. ]+\p{L}{3,4}\.?|\p{L}{3}[-. ]+\d{1,2})$/u;
@@ -30,7 +31,8 @@ export function parsePageCell(cell: string): PageNumbers | null {
   const text = cell
     .normalize('NFKC')
     .replace(PAGE_PREFIX_PATTERN, '')
-    .replace(ZERO_FRACTION_PATTERN, '');
+    .replace(ZERO_FRACTION_PATTERN, '')
+    .replace(GROUPED_THOUSANDS_PATTERN, '$1$2');
   return text.split(',').map(parseRange).reduce(joinAdjacentRanges);
 }
 
