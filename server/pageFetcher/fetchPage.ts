@@ -40,7 +40,8 @@ async function followRedirects(
     try {
       const { statusCode = 0, headers } = response;
       if (REDIRECT_STATUSES.has(statusCode) && headers.location) {
-        url = parseHttpUrl(headers.location, url);
+        // Node.js decodes a header as Latin-1, and browsers decode this one as UTF-8.
+        url = parseHttpUrl(Buffer.from(headers.location, 'latin1').toString(), url);
         continue;
       }
       if (statusCode >= 300) {

@@ -70,6 +70,9 @@ beforeEach(async () => {
     '/unfinished-body': (_request, response) => response.write('<p>'),
     '/truncated-body': (_request, response) => response.write('<p>', () => response.destroy()),
     '/to-page': redirectTo(() => '/page'),
+    '/cr%C3%A8me': PAGE_HTML,
+    // Node.js writes a header's characters as single bytes.
+    '/to-unescaped-path': redirectTo(() => Buffer.from('/crème').toString('latin1')),
     '/to-itself': redirectTo(() => '/to-itself'),
     '/to-unlisted-host': redirectTo(() => getUrl('/page', 'unlisted.test')),
     '/to-ip-address': redirectTo(() => getUrl('/page', '127.0.0.1')),
@@ -175,6 +178,10 @@ describe('redirects', () => {
   ])('checks the target of %s', async (path, expectedCode) => {
     expect((await requestPage(getUrl(path))).code).toBe(expectedCode);
     expect(site.requests.map((request) => request.url)).toEqual([path]);
+  });
+
+  test('follows a redirect whose address is unescaped UTF-8', async () => {
+    expect(await requestPage(getUrl('/to-unescaped-path'))).toMatchObject({ content: PAGE_HTML });
   });
 
   test('stops a redirect loop', async () => {
