@@ -60,6 +60,9 @@ export interface FaceFrame {
   headTilt?: number;
   /** 0 to 1. */
   browRaise?: number;
+  /** The eye is mostly shut, whether or not that counts as a wink. It releases no wink. */
+  isLeftEyeShut?: boolean;
+  isRightEyeShut?: boolean;
   /** Set when a face is found but its expression cannot be measured. */
   limitation?: 'tooFar' | 'turnedAway';
   outline?: FaceOutline;

@@ -16,6 +16,8 @@ export function swapFrameSides(frame: FaceFrame): FaceFrame {
     ...frame,
     leftEyeOpen: frame.rightEyeOpen,
     rightEyeOpen: frame.leftEyeOpen,
+    isLeftEyeShut: frame.isRightEyeShut,
+    isRightEyeShut: frame.isLeftEyeShut,
     mouthOffsetX: -frame.mouthOffsetX,
     headTilt: -(frame.headTilt ?? 0),
     outline: frame.outline?.map((contour) => contour.map(([x, y]) => [1 - x, y])),

@@ -62,6 +62,11 @@ export function isOtherEyeOpen(wink: Gesture, { leftEyeOpen, rightEyeOpen }: Fac
   return otherEye > OPEN_EYE_LEVEL && roundLevel(otherEye - winkingEye) >= MIN_EYE_DIFFERENCE;
 }
 
+function isWinkingEyeShut(gesture: Gesture, frame: FaceFrame): boolean {
+  if (gesture === 'rightWink') return frame.isRightEyeShut === true;
+  return gesture === 'leftWink' && frame.isLeftEyeShut === true;
+}
+
 /** Whether `gesture` may be starting. Two lowered eyelids, as over a keyboard, start nothing. */
 export function isGestureStarting(
   gesture: Gesture,
@@ -81,7 +86,7 @@ export function getGesturePhase(
   if (!isMeasurable(frame)) return 'undecided';
   const level = getGestureLevel(gesture, frame);
   const threshold = getThreshold(sensitivity);
-  if (level <= threshold * RELEASE_FRACTION) return 'released';
+  if (level <= threshold * RELEASE_FRACTION && !isWinkingEyeShut(gesture, frame)) return 'released';
   const isHeld = isWink(gesture)
     ? level > threshold && isOtherEyeOpen(gesture, frame)
     : level >= threshold;

@@ -20,6 +20,13 @@ const TYPICAL_FACE: Face = {
 };
 const RIGHT_WINK = { rightEyeOpening: 0.3, leftEyeOpening: 0.75, rightSqueeze: 0.6 };
 const HEAD_TILTS = { forwardGesture: 'headTiltRight', backGesture: 'headTiltLeft' } as const;
+const MOUTH_OPEN = { forwardGesture: 'mouthOpen', backGesture: 'none' } as const;
+const BROW_RAISE = { forwardGesture: 'browRaise', backGesture: 'none' } as const;
+const SILENCE: ReadingScript = [[{}, 3000]];
+const SPEECH = Array.from({ length: 10 }, (_, index): ReadingScript[0] => [
+  { mouthOpening: 0.3 * (index % 2) },
+  300,
+]);
 
 function normalizeScript(script: ReadingScript) {
   const normalizer = new FaceNormalizer();
@@ -137,28 +144,61 @@ test('a tilt that turns for a still player is ignored while they sway', () => {
     { rollDeg },
     300,
   ]);
-  expect(getGestures([[{}, 3000], ...tilt], HEAD_TILTS)).toEqual(['headTiltRight']);
+  expect(getGestures([...SILENCE, ...tilt], HEAD_TILTS)).toEqual(['headTiltRight']);
   expect(getGestures([...sway, ...tilt], HEAD_TILTS)).toEqual([]);
 });
 
 test('during speech, only a firm wink turns', () => {
   const slightWink: ReadingScript = [[{ rightEyeOpening: 0.5 }, 400]];
-  const speech = Array.from({ length: 10 }, (_, index): ReadingScript[0] => [
-    { mouthOpening: 0.3 * (index % 2) },
-    300,
-  ]);
-  expect(getGestures([[{}, 3000], ...slightWink])).toEqual(['rightWink']);
-  expect(getGestures([...speech, ...slightWink])).toEqual([]);
-  expect(getGestures([...speech, [RIGHT_WINK, 400]])).toEqual(['rightWink']);
+  expect(getGestures([...SILENCE, ...slightWink])).toEqual(['rightWink']);
+  expect(getGestures([...SPEECH, ...slightWink])).toEqual([]);
+  expect(getGestures([...SPEECH, [RIGHT_WINK, 400]])).toEqual(['rightWink']);
 });
 
-test('the mouth and the brows are measured from their own rest', () => {
-  const frames = normalizeScript([
-    [{ mouthOpening: 0.3, browRaise: 4 }, 1000],
-    [{ mouthOpening: 1, browRaise: 4.8 }, 200],
+test('a tilt turns during speech as it does in silence', () => {
+  expect(getGestures([...SPEECH, [{ rollDeg: 17 }, 400]], HEAD_TILTS)).toEqual(['headTiltRight']);
+});
+
+test('a tilt that only accompanies a turn of the head is ignored', () => {
+  expect(getGestures([...SILENCE, [{ rollDeg: 17, yawDeg: 14 }, 400]], HEAD_TILTS)).toEqual([]);
+});
+
+test('a mouth opening that turns in silence is a long vowel during speech', () => {
+  const opening: ReadingScript = [[{ mouthOpening: 0.7 }, 500]];
+  expect(getGestures([...SILENCE, ...opening], MOUTH_OPEN)).toEqual(['mouthOpen']);
+  expect(getGestures([...SPEECH, ...opening], MOUTH_OPEN)).toEqual([]);
+});
+
+test('brows that rise with the first word after a silence turn nothing', () => {
+  const raise: ReadingScript = [[{ browRaise: 0.9 }, 400]];
+  expect(getGestures([...SILENCE, ...raise], BROW_RAISE)).toEqual(['browRaise']);
+  expect(getGestures([...SILENCE, [{ mouthOpening: 0.3 }, 200], ...raise], BROW_RAISE)).toEqual([]);
+});
+
+test('a wink that the model misreads in every second frame turns', () => {
+  const wink = Array.from({ length: 10 }, (_, index): ReadingScript[0] => [
+    { rightEyeOpening: index % 2 === 0 ? 0.35 : 0.9 },
+    50,
   ]);
-  expect(frames.at(-1)?.mouthOpen).toBeCloseTo(0.7);
-  expect(frames.at(-1)?.browRaise).toBeCloseTo(0.8);
+  expect(getGestures([...SILENCE, ...wink])).toEqual(['rightWink']);
+});
+
+test('a long wink turns once although the other eye droops in the middle of it', () => {
+  const droop = { rightEyeOpening: 0.3, leftEyeOpening: 0.62 };
+  expect(getGestures([...SILENCE, [RIGHT_WINK, 1500], [droop, 200], [RIGHT_WINK, 1500]])).toEqual([
+    'rightWink',
+  ]);
+});
+
+test.each([
+  ['mouthOpening', 'mouthOpen'],
+  ['browRaise', 'browRaise'],
+] as const)('%s is measured from its own rest', (measurementName, levelName) => {
+  const frames = normalizeScript([
+    [{ [measurementName]: 0.3 }, 1000],
+    [{ [measurementName]: 1 }, 200],
+  ]);
+  expect(frames.at(-1)?.[levelName]).toBeCloseTo(0.7);
 });
 
 test('a face beyond the range of the tracker is reported as too far', () => {

@@ -1,13 +1,13 @@
-import type { Face, FaceFrame, FaceMeasurements, FaceReading } from '../../../ports/FaceTracker';
+import type { Face, FaceFrame, FaceReading } from '../../../ports/FaceTracker';
 import { createRestingFrame } from '../faceFrames';
 import { MAX_FRAME_GAP_MS } from '../HoldDetector';
 import { FACE_LOSS_TIMEOUT_MS } from '../trackerMachine';
 import { getExpressionLevels } from './expressionLevels';
 import { getEyeLevels } from './eyeLevels';
 import { FaceActivity } from './FaceActivity';
-import { mapMeasurements } from './measurements';
 import { getTurnDeg, type Observation } from './observation';
 import { RestingFace } from './RestingFace';
+import { smoothFace } from './smoothFace';
 
 /** Facing the camera always counts, even for a pianist whose usual pose is towards the keys. */
 const FRONTAL_ANGLE_DEG = 15;
@@ -18,6 +18,8 @@ const MAX_TURN_DEG = 20;
 
 interface TrackedFace {
   face: Face;
+  /** The last two readings without a gap between them, newest first. */
+  recentFaces: Face[];
   seenAt: number;
   restingFace: RestingFace;
   activity: FaceActivity;
@@ -39,14 +41,6 @@ function isSameFace(face: Face, previous: Face): boolean {
   return distance < previous.width && sizeRatio < 4 / 3;
 }
 
-/** Halves the noise, and cancels the bias of a tracker that mirrors every second frame. */
-function averageFaces(face: Face, previous: Face): FaceMeasurements {
-  return {
-    ...mapMeasurements((name) => ((face[name] ?? 0) + (previous[name] ?? 0)) / 2),
-    eyeBrightnessBalance: face.eyeBrightnessBalance,
-  };
-}
-
 /** Turns raw readings into frames that are relative to the tracked face at rest. */
 export class FaceNormalizer {
   private tracked: TrackedFace | null = null;
@@ -62,17 +56,23 @@ export class FaceNormalizer {
 
     this.tracked ??= {
       face,
+      recentFaces: [],
       seenAt: timestamp,
       restingFace: new RestingFace(face),
       activity: new FaceActivity(),
     };
-    const { restingFace, activity, face: previousFace, seenAt } = this.tracked;
-    this.tracked = { ...this.tracked, face, seenAt: timestamp };
+    const { restingFace, activity, recentFaces, seenAt } = this.tracked;
+    const previousFaces = timestamp - seenAt <= MAX_FRAME_GAP_MS ? recentFaces : [];
+    this.tracked = {
+      ...this.tracked,
+      face,
+      recentFaces: [face, ...previousFaces.slice(0, 1)],
+      seenAt: timestamp,
+    };
 
-    const meanFace =
-      timestamp - seenAt <= MAX_FRAME_GAP_MS ? averageFaces(face, previousFace) : face;
+    const smoothedFace = smoothFace(face, ...previousFaces);
     const observation = {
-      face: meanFace,
+      face: smoothedFace,
       rest: restingFace.getMeasurements(),
       activity: activity.getActivity(),
     };
@@ -84,8 +84,8 @@ export class FaceNormalizer {
       limitation: getLimitation(face, observation),
       outline: face.outline,
     };
-    restingFace.learnFace(meanFace, frame);
-    activity.learnFace(meanFace, frame);
+    restingFace.learnFace(smoothedFace, frame);
+    activity.learnFace(smoothedFace, frame);
     return frame;
   }
 }

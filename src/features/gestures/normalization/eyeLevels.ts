@@ -7,11 +7,13 @@ import { applyRamp, type Ramp } from './ramp';
 
 /** The open eye narrows in a wink, so it counts as open (0.6) down to 55 % of its rest. */
 const OPENNESS: Ramp = [0.25, 0.75];
+const SHUT_OPENING = 0.5;
 
 /** The contrast between the eyes in a full wink. A closed eye still measures a quarter open. */
 const FULL_WINK_CONTRAST = 0.72;
 /** A squeeze of the winking side strengthens the contrast by up to this share. */
 const MAX_SQUEEZE_SUPPORT = 0.6;
+const FIRM_SQUEEZE = 0.4;
 /** A smirk squeezes one side too, so the squeeze counts only as far as the eye is closed. */
 const CLOSURE: Ramp = [0.75, 0.55];
 /** A wink must exceed this multiple of the flicker between the eyes, up to a limit. */
@@ -30,31 +32,46 @@ function getRaisedGazeTrust(eye: Eye, otherEye: Eye, observation: Observation): 
   );
 }
 
-/** Compares the eyes with each other: blinking, smiling and looking down narrow both alike. */
+/** Returns a factor above 1 if the side of `eye` is squeezed, and below 1 if the other side is. */
+function getSqueezeSupport(eye: Eye, otherEye: Eye, { activity }: Observation): number {
+  const squeeze = eye.squeeze - otherEye.squeeze - NOISE_WEIGHT * activity.squeezeDifference;
+  const firmness = clampNumber(squeeze / FIRM_SQUEEZE, -1, 1);
+  return 1 + MAX_SQUEEZE_SUPPORT * firmness * applyRamp(eye.relativeOpening, CLOSURE);
+}
+
+/**
+ * Compares the eyes with each other: blinking, smiling and looking down narrow both alike. During
+ * speech the result may exceed 1, so that a firm wink can outweigh the speech factor.
+ */
 function getWinkLevel(eye: Eye, otherEye: Eye, observation: Observation): number {
   if (eye.opening >= otherEye.opening) return 0;
   // Unequal eyes differ only as measured, and a mislearned rest only relative to that rest.
   const contrast =
     1 - Math.max(eye.opening / otherEye.opening, eye.relativeOpening / otherEye.relativeOpening);
   const noise = Math.min(NOISE_WEIGHT * observation.activity.eyeDifference, MAX_NOISE);
-  const squeeze = eye.squeeze - otherEye.squeeze;
-  const support =
-    1 +
-    clampNumber(squeeze, -MAX_SQUEEZE_SUPPORT, MAX_SQUEEZE_SUPPORT) *
-      applyRamp(eye.relativeOpening, CLOSURE);
-  const fullContrast = FULL_WINK_CONTRAST * getSpeechFactor(observation);
-  const level = applyRamp((contrast - noise) * support, [0, fullContrast]);
+  const support = getSqueezeSupport(eye, otherEye, observation);
+  const level = clampNumber(
+    ((contrast - noise) * support) / FULL_WINK_CONTRAST,
+    0,
+    getSpeechFactor(observation),
+  );
   return level * getRaisedGazeTrust(eye, otherEye, observation) * getUncoveredTrust(eye, otherEye);
 }
 
 export function getEyeLevels(
   observation: Observation,
-): Pick<FaceFrame, 'leftEyeOpen' | 'rightEyeOpen'> {
+): Pick<FaceFrame, 'leftEyeOpen' | 'rightEyeOpen' | 'isLeftEyeShut' | 'isRightEyeShut'> {
   const [left, right] = [measureEye('left', observation), measureEye('right', observation)];
   const widerOpening = Math.max(left.opening, right.opening);
   const openness = applyRamp(widerOpening / getOpenEyeSize(observation), OPENNESS);
+  const getEyeOpen = (eye: Eye, otherEye: Eye) => {
+    const closure = 1 - openness * (1 - getWinkLevel(eye, otherEye, observation));
+    return clampNumber(1 - closure / getSpeechFactor(observation), 0, openness);
+  };
   return {
-    leftEyeOpen: openness * (1 - getWinkLevel(left, right, observation)),
-    rightEyeOpen: openness * (1 - getWinkLevel(right, left, observation)),
+    leftEyeOpen: getEyeOpen(left, right),
+    rightEyeOpen: getEyeOpen(right, left),
+    isLeftEyeShut: left.relativeOpening < SHUT_OPENING,
+    isRightEyeShut: right.relativeOpening < SHUT_OPENING,
   };
 }

@@ -17,9 +17,12 @@ export function getTurnDeg({ face, rest }: Observation): number {
 const SPEECH_ACTIVITY: Ramp = [0.025, 0.07];
 const SPEECH_PENALTY = 0.45;
 
-/** People squint, frown and nod as they talk, so then a gesture must be this much larger. */
-export function getSpeechFactor({ activity }: Observation): number {
-  return 1 + SPEECH_PENALTY * applyRamp(activity.mouthOpening, SPEECH_ACTIVITY);
+/** People squint and frown as they talk, so then a gesture must be this much larger. */
+export function getSpeechFactor(
+  { activity }: Observation,
+  speechActivity = SPEECH_ACTIVITY,
+): number {
+  return 1 + SPEECH_PENALTY * applyRamp(activity.mouthOpening, speechActivity);
 }
 
 /** A face that is first seen with lowered eyelids must not have them taken for open eyes. */
