@@ -1,13 +1,13 @@
-import { normalizeRect, type Rect } from '../../protocol/geometry';
+import { normalizeRect, type Size } from '../../protocol/geometry';
 import type { CommandHandlers } from '../../protocol/viewer/commands';
 import type { BackdropRequest, inkCommandSchemas } from '../../protocol/viewer/inkMessages';
 import type { ViewerEvent } from '../../protocol/viewer/messages';
-import type { PageTheme } from '../../protocol/viewer/views';
-import { createBitmapCanvas, createCanvasContext, encodeCanvas, releaseCanvas } from '../canvas';
+import { createBitmapCanvas, encodeCanvas, releaseCanvas } from '../canvas';
 import type { DocumentSource } from '../DocumentSource';
-import { createPageRegion, type PageRegion } from '../pdf/pageRegion';
+import { createPageRegion } from '../pdf/pageRegion';
 import type { PdfFile } from '../pdf/PdfFile';
 import { PdfExporter } from './export/PdfExporter';
+import type { InkDrawing } from './InkDrawing';
 import { SavedInk } from './SavedInk';
 import { renderTextPage } from './text/renderTextPage';
 import { TextInkOverlay } from './text/TextInkOverlay';
@@ -19,10 +19,12 @@ export type { TextScreen };
 export interface InkLayer {
   /** Changes whenever the page's ink changes. It is part of a rendered view's cache key. */
   getPageRevision(documentId: string, pageIndex: number): number;
-  /** In fractions of the page's size; `null` without ink. Margin cropping keeps this area. */
-  getPageBounds(documentId: string, pageIndex: number, heightToWidthRatio: number): Rect | null;
-  /** Returns a transparent canvas of the size of `region.clip`, or `null` without ink. */
-  renderPageInk(documentId: string, region: PageRegion, theme: PageTheme): HTMLCanvasElement | null;
+  /** Resolves to `null` for a PDF page without ink. Only the proportions of `pageSize` matter. */
+  preparePageDrawing(
+    documentId: string,
+    pageIndex: number,
+    pageSize: Size,
+  ): Promise<InkDrawing | null>;
   /** Calls `listener` after any page's ink has changed, and awaits its result. */
   addChangeListener(listener: () => unknown): void;
   /** Draws an EPUB's ink. Call it in the same task as each change of the displayed text. */
@@ -48,18 +50,11 @@ export function createInkLayer({ emitEvent, getDocumentSource, getPdfFile }: Ink
   const ink: InkLayer = {
     getPageRevision: (documentId, pageIndex) =>
       savedInk.findPdfPage(documentId, pageIndex)?.revision ?? 0,
-    getPageBounds(documentId, pageIndex, heightToWidthRatio) {
+    async preparePageDrawing(documentId, pageIndex, pageSize) {
       const page = savedInk.findPdfPage(documentId, pageIndex);
-      if (!page) return null;
-      return savedInk.getDrawing(page, { width: 1, height: heightToWidthRatio }).getBounds();
-    },
-    renderPageInk(documentId, { pageIndex, pageSize, clip }, theme) {
-      const page = savedInk.findPdfPage(documentId, pageIndex);
-      if (!page) return null;
-      const context = createCanvasContext(clip);
-      const pageRect = { x: -clip.x, y: -clip.y, ...pageSize };
-      savedInk.getDrawing(page, pageSize).paintOnto(context, pageRect, theme);
-      return context.canvas;
+      const drawing = page ? savedInk.getDrawing(page, pageSize) : null;
+      await drawing?.prepareGeometry();
+      return drawing;
     },
     addChangeListener: (listener) => changeListeners.push(listener),
     showTextScreen: (screen) => textOverlay.showScreen(screen),

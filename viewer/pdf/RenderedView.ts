@@ -6,9 +6,12 @@ import {
   type Point,
   type Rect,
 } from '../../protocol/geometry';
+import type { PageTheme } from '../../protocol/viewer/views';
+import { createCanvasContext } from '../canvas';
+import type { InkDrawing } from '../ink/InkDrawing';
 import type { CanvasPool } from './CanvasPool';
 import type { ViewContent } from './measureView';
-import { limitRegionPixels } from './pageRegion';
+import { limitRegionPixels, type PageRegion } from './pageRegion';
 import type { Tile, ViewLayout } from './viewLayout';
 
 /** WebKit refuses a canvas over 16.7 megapixels, and several views are in memory at once. */
@@ -16,6 +19,15 @@ const MAX_TILE_PIXEL_COUNT = 12_000_000;
 
 function getTileRect({ origin, region }: Tile): Rect {
   return { ...region.clip, ...origin };
+}
+
+function createInkCanvas(drawing: InkDrawing, { pageSize, clip }: PageRegion, theme: PageTheme) {
+  const context = createCanvasContext(clip);
+  const paintInk = () => drawing.paintOnto(context, { x: -clip.x, y: -clip.y, ...pageSize }, theme);
+  // A restart of the GPU process leaves the canvas blank.
+  context.canvas.addEventListener('contextrestored', paintInk);
+  paintInk();
+  return context.canvas;
 }
 
 /** A view's pages and ink as canvases in one element, which is ready to display in one frame. */
@@ -101,10 +113,12 @@ export class RenderedView {
   private async addTile(tile: Tile, signal: AbortSignal) {
     const { view, file, ink } = this.content;
     const region = limitRegionPixels(tile.region, MAX_TILE_PIXEL_COUNT);
-    const pageCanvas = this.canvasPool.acquireCanvas(
-      await file.renderRegion(region, view.theme, signal),
-    );
-    const inkCanvas = ink.renderPageInk(view.documentId, region, view.theme);
+    const [bitmap, drawing] = await Promise.all([
+      file.renderRegion(region, view.theme, signal),
+      ink.preparePageDrawing(view.documentId, region.pageIndex, region.pageSize),
+    ]);
+    const pageCanvas = this.canvasPool.acquireCanvas(bitmap);
+    const inkCanvas = drawing && createInkCanvas(drawing, region, view.theme);
     const canvases = inkCanvas ? ([pageCanvas, inkCanvas] as const) : ([pageCanvas] as const);
     // Percentages let the canvases follow the element's size during a pinch.
     const { x, y, width, height } = normalizeRect(getTileRect(tile), this.layout.size);

@@ -36,7 +36,7 @@ export async function measureView(
     const size = await file.getPageSize(pageIndex);
     if (!view.cropMargins) return { pageIndex, size, bounds: UNIT_RECT };
     const { contentBounds } = await file.analyzePage(pageIndex, signal);
-    const inkBounds = ink.getPageBounds(view.documentId, pageIndex, size.height / size.width);
+    const inkBounds = (await ink.preparePageDrawing(view.documentId, pageIndex, size))?.getBounds();
     const paddedBounds = expandRect(
       uniteRects(contentBounds, inkBounds ?? contentBounds),
       CROP_PADDING,

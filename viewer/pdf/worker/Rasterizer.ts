@@ -1,4 +1,5 @@
 import { ViewerError } from '../../../protocol/viewer/ViewerError';
+import { yieldToEventLoop } from '../../yieldToEventLoop';
 import type { PageRegion } from '../pageRegion';
 import type { PdfDocument } from './PdfDocument';
 import type { Pdfium } from './pdfium';
@@ -14,7 +15,6 @@ const TIME_SLICE_MS = 15;
 /** Renders one page region at a time, in slices, so that a more urgent render can cancel it. */
 export class Rasterizer {
   private readonly pauseHandler: number;
-  private readonly yieldChannel = new MessageChannel();
   private sliceDeadlineMs = 0;
   private buffer = { pointer: 0, byteCount: 0 };
 
@@ -58,7 +58,7 @@ export class Rasterizer {
         this.pauseHandler,
       );
       while (status === FPDF_RENDER_TOBECONTINUED) {
-        await this.yieldToEventLoop();
+        await yieldToEventLoop();
         signal.throwIfAborted();
         this.startTimeSlice();
         status = api.FPDF_RenderPage_Continue(page, this.pauseHandler);
@@ -72,14 +72,6 @@ export class Rasterizer {
       new Uint8ClampedArray(runtime.HEAPU8.buffer, pointer, byteCount),
       clip.width,
     );
-  }
-
-  /** Unlike a timer, a message has no minimum delay. */
-  private yieldToEventLoop(): Promise<unknown> {
-    return new Promise((resolve) => {
-      this.yieldChannel.port1.onmessage = resolve;
-      this.yieldChannel.port2.postMessage(null);
-    });
   }
 
   private startTimeSlice(): void {
