@@ -15,7 +15,7 @@ import {
 } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
 
-type ButtonVariant = 'primary' | 'secondary' | 'selected' | 'plain' | 'danger';
+type ButtonVariant = 'primary' | 'secondary' | 'selected' | 'plain' | 'muted' | 'danger';
 
 const VARIANT_COLORS: Record<
   ButtonVariant,
@@ -25,6 +25,7 @@ const VARIANT_COLORS: Record<
   secondary: { text: 'text', border: 'border' },
   selected: { text: 'accent', fill: 'accentMuted', border: 'accent' },
   plain: { text: 'accent' },
+  muted: { text: 'textMuted' },
   danger: { text: 'onAccent', fill: 'danger' },
 };
 

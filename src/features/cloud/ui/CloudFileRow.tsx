@@ -80,7 +80,7 @@ export const CloudFileRow = memo(function CloudFileRow({
   function renderAction(kind: TransferKind, label: string, accessibleName = `${label} ${title}`) {
     return (
       <Button
-        variant="plain"
+        variant={kind === 'remove' ? 'muted' : 'plain'}
         label={label}
         aria-label={accessibleName}
         onPress={() => startTransfer(kind)}

@@ -55,22 +55,28 @@ export function DocumentShelf({ entries }: { entries: LibraryEntry[] }) {
             onLongPress={() => actions.showEntryMenu(entry)}
           >
             <Thumbnail document={document} width={width} />
+
+            <AppText variant="itemTitle" numberOfLines={2} style={styles.title}>
+              {document.title}
+            </AppText>
+            <IconCaption
+              icon={DOCUMENT_ICONS[document.type]}
+              text={describeExtent(document)}
+              maxLineCount={1}
+            />
+            <AppText variant="caption" color="textMuted">
+              {document.lastOpenedAt && formatTimeAgo(document.lastOpenedAt)}
+            </AppText>
+
             {readPct > 0 && (
               <AppText
-                aria-hidden
+                aria-label={`${readPct}% read`}
+                role="img"
                 variant="captionStrong"
                 color="onAccent"
                 style={[styles.progress, { backgroundColor: colors.accent }]}
               >{`${readPct}%`}</AppText>
             )}
-            <AppText variant="itemTitle" numberOfLines={2} style={styles.title}>
-              {document.title}
-            </AppText>
-            <IconCaption icon={DOCUMENT_ICONS[document.type]} text={describeExtent(document)} />
-            <AppText variant="caption" color="textMuted">
-              {document.lastOpenedAt && formatTimeAgo(document.lastOpenedAt)}
-            </AppText>
-
             <CloudMark document={document} />
           </Touchable>
         );

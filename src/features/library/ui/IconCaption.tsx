@@ -8,15 +8,21 @@ interface IconCaptionProps {
   icon: LucideIcon;
   text: string;
   color?: ColorName;
+  maxLineCount?: number;
 }
 
-export function IconCaption({ icon, text, color = 'textMuted' }: IconCaptionProps) {
+export function IconCaption({
+  icon,
+  text,
+  color = 'textMuted',
+  maxLineCount = 2,
+}: IconCaptionProps) {
   return (
     <View style={styles.line}>
       <View style={styles.icon}>
         <Icon icon={icon} size={14} color={color} />
       </View>
-      <AppText variant="caption" color={color} numberOfLines={2} style={styles.text}>
+      <AppText variant="caption" color={color} numberOfLines={maxLineCount} style={styles.text}>
         {text}
       </AppText>
     </View>

@@ -1,8 +1,10 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ScanFace from 'lucide-react-native/icons/scan-face';
 import { directionSchema } from '../../../../../protocol/viewer/views';
 import { AppText } from '../../../../ui/AppText';
 import { Button } from '../../../../ui/Button';
+import { EmptyState } from '../../../../ui/EmptyState';
 import { Icon } from '../../../../ui/Icon';
 import { ListRow } from '../../../../ui/ListRow';
 import { Notice } from '../../../../ui/Notice';
@@ -21,13 +23,13 @@ interface ProposalSummaryProps {
 export function ProposalSummary({ proposal, onAccept, onRestart }: ProposalSummaryProps) {
   if (!proposal) {
     return (
-      <Notice
-        severity="warning"
+      <EmptyState
+        icon={ScanFace}
         title="No gesture stood out from your playing"
         description="Your settings are unchanged. Move closer, face the camera, add some light, and make each gesture a little larger."
       >
         <Button variant="primary" label="Start again" onPress={onRestart} />
-      </Notice>
+      </EmptyState>
     );
   }
   return (

@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { clampNumber } from '../../../../../protocol/numbers';
 import { useWakeLock } from '../../../../runtime/useWakeLock';
 import {
   GESTURES,
@@ -27,6 +28,9 @@ const INSTRUCTIONS: Record<Gesture, string> = {
   headTiltLeft: 'Tilt your head to your left',
   browRaise: 'Raise both eyebrows',
 };
+
+/** The header, the prompt, the progress bar and the meter. */
+const OTHER_CONTENT_HEIGHT = 280;
 
 function getPrompt(step: SetupStep): { title: string; detail: string } {
   switch (step.type) {
@@ -61,6 +65,8 @@ export function RecordingStep({ recorder, step, settings, onCancel }: RecordingS
     onRecognition: ({ frame }) => recorder.addFrame(frame),
   });
 
+  // The user cannot scroll, so the preview shrinks to keep the indicator and the meter in view.
+  const previewHeight = clampNumber(useWindowDimensions().height - OTHER_CONTENT_HEIGHT, 100, 280);
   const { title, detail } = getPrompt(step);
   const gesture = step.type === 'playing' ? null : step.gesture;
   const stepNumber = gesture ? GESTURES.indexOf(gesture) + 2 : 1;
@@ -83,7 +89,7 @@ export function RecordingStep({ recorder, step, settings, onCancel }: RecordingS
         </AppText>
       </Column>
       <StepProgress recorder={recorder} step={step} />
-      <FacePreview height={280} isLive />
+      <FacePreview height={previewHeight} isLive />
       {gesture && (
         <>
           <GestureMeter gesture={gesture} sensitivity={settings.sensitivity[gesture]} isLive />
