@@ -2,6 +2,7 @@ import { createStore } from '../../../core/store';
 import type { Runtime } from '../../../runtime/RuntimeContext';
 import { createTemporaryPath } from '../../../storage/filePaths';
 import type { DocumentRecord } from '../../../storage/schemas/document';
+import { discardFile } from '../../../storage/temporaryFiles';
 import type { DialogController } from '../../../ui/dialogs/DialogController';
 import { exportPdf } from '../exportPdf';
 import { ExportSheet } from './ExportSheet';
@@ -34,6 +35,6 @@ export async function shareMarkedPdf(
     else controller.abort();
   } finally {
     await settled;
-    await fileStore.deleteFile(temporaryPath);
+    await discardFile(fileStore, temporaryPath);
   }
 }

@@ -93,7 +93,11 @@ export function RestoreDialog({ session, backup, onClose }: RestoreDialogProps) 
       )}
       {progress !== null && <ProgressBar label="Restoring" fraction={progress} />}
       {failure !== null && (
-        <Notice severity="error" title="The backup was not restored" description={failure} />
+        <Notice
+          severity="error"
+          title="The restore did not finish. Run it again to complete it."
+          description={failure}
+        />
       )}
     </Sheet>
   );

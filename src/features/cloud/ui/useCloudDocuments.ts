@@ -15,6 +15,8 @@ export interface CloudDocuments {
   /** `null` if no backend is connected. */
   credentials: CloudCredentials | null;
   canUpload: (document: DocumentRecord) => boolean;
+  /** Also without a cloud copy, since a backup may hold the file. */
+  canDownload: (document: DocumentRecord) => boolean;
   hasCloudCopy: (document: DocumentRecord) => boolean;
   uploadDocument: (document: DocumentRecord) => Promise<void>;
   /** Resolves when the file is on the device. */
@@ -39,6 +41,8 @@ function createDocumentActions(session: CloudSession | null): Omit<CloudDocument
     hasCloudCopy,
     canUpload: (document) =>
       session !== null && document.localPath !== null && !hasCloudCopy(document),
+    canDownload: (document) =>
+      session !== null && isFileDocument(document) && document.localPath === null,
     uploadDocument: (document) => transferDocument('upload', document),
     downloadDocument: (document) => transferDocument('download', document),
     removeCloudCopy: (document) => transferDocument('remove', document),

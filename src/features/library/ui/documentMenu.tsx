@@ -52,7 +52,7 @@ function createCloudItems({ dialogs, cloud }: ActionContext, document: DocumentR
       dialogs.reportFailure('The upload failed.', cloud.uploadDocument(document));
     return [{ label: 'Upload to cloud', icon: CloudUpload, onSelect }];
   }
-  if (document.localPath === null && cloud.hasCloudCopy(document)) {
+  if (cloud.canDownload(document)) {
     const onSelect = () =>
       dialogs.reportFailure('The download failed.', cloud.downloadDocument(document));
     return [{ label: 'Download to this device', icon: CloudDownload, onSelect }];

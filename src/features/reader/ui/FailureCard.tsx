@@ -75,7 +75,7 @@ export function FailureCard({
       {(cursor !== null || itemIndex > 0) && (
         <Button label="Previous" onPress={() => void session.turnPage('back')} />
       )}
-      {document && (failure !== 'notOnDevice' || cloud.hasCloudCopy(document)) && (
+      {document && (failure !== 'notOnDevice' || cloud.canDownload(document)) && (
         <Button
           label={actionLabel}
           variant="primary"
