@@ -28,6 +28,8 @@ export function createArticleView(article: Article, pageScroller: Element): Read
   );
   const scroller = buildElement('div', 'scroller', buildElement('article', '', header, content));
   scroller.tabIndex = 0;
+  // These scroll sideways, so a keyboard must be able to reach them.
+  for (const block of content.querySelectorAll<HTMLElement>('pre, table')) block.tabIndex = 0;
 
   // The browser would look for a link's fragment in the original page only.
   scroller.addEventListener('click', (event) => {

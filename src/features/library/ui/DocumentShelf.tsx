@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { formatTimeAgo } from '../../../core/formatting';
 import type { DocumentRecord } from '../../../storage/schemas/document';
@@ -7,6 +8,7 @@ import {
   SPACING,
   useColors,
   useFontScale,
+  useIsShortWindow,
   useScreenPadding,
   useSizeClass,
 } from '../../../ui/theme';
@@ -30,11 +32,22 @@ function getReadPct({ type, lastPage, pageCount }: DocumentRecord): number {
 /** A row of first pages that scrolls sideways. */
 export function DocumentShelf({ entries }: { entries: LibraryEntry[] }) {
   const actions = useEntryActions();
-  const width = CARD_WIDTHS[useSizeClass()] * useFontScale();
+  const sizeClass = useSizeClass();
+  const width = CARD_WIDTHS[useIsShortWindow() ? 'compact' : sizeClass] * useFontScale();
   const padding = useScreenPadding();
   const colors = useColors();
+  const listRef = useRef<FlatList<LibraryEntry>>(null);
+  // A document that was opened from further along moves to the start, and must stay in view.
+  const firstDocumentId = entries[0]?.document.id;
+  const hasScrolledRef = useRef(false);
+  useEffect(() => {
+    if (hasScrolledRef.current) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [firstDocumentId]);
+
   return (
     <FlatList
+      ref={listRef}
+      onScroll={() => (hasScrolledRef.current = true)}
       horizontal
       data={entries}
       keyExtractor={({ document }) => document.id}

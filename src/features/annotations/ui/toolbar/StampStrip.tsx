@@ -68,11 +68,12 @@ export function StampStrip({ stamp, isVertical, onChange }: StampStripProps) {
 
 const styles = StyleSheet.create({
   strip: { borderTopWidth: 1, borderBottomWidth: 1, marginVertical: -1 },
+  // No wider than the page can be pulled aside.
   palette: {
     position: 'absolute',
     top: 0,
     bottom: 0,
-    width: 3 * MIN_TARGET_SIZE + SPACING.md,
+    width: 2 * MIN_TARGET_SIZE + SPACING.md,
     borderRightWidth: 1,
   },
   stamps: { justifyContent: 'center', padding: SPACING.xs },
