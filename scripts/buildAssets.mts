@@ -1,17 +1,14 @@
-import { mkdir, readdir, rm } from 'node:fs/promises';
-import path from 'node:path';
-import { pathToFileURL } from 'node:url';
+import { rm } from 'node:fs/promises';
+import { buildFaceTracker } from './assets/faceTracker';
+import { buildIcons } from './assets/icons';
+import { buildViewer } from './assets/viewer';
+import { buildWebpageAssets } from './assets/webpage';
 import { ASSETS_DIRECTORY } from './paths';
 
-/** Each module in scripts/assets builds one group of static files. */
-interface AssetModule {
-  buildAssets: (outputDirectory: string) => Promise<void>;
-}
-
 await rm(ASSETS_DIRECTORY, { recursive: true, force: true });
-await mkdir(ASSETS_DIRECTORY, { recursive: true });
-for (const fileName of await readdir('scripts/assets')) {
-  const moduleUrl = pathToFileURL(path.resolve('scripts/assets', fileName));
-  const { buildAssets } = (await import(moduleUrl.href)) as AssetModule;
-  await buildAssets(ASSETS_DIRECTORY);
-}
+await Promise.all([
+  buildFaceTracker(ASSETS_DIRECTORY),
+  buildIcons(ASSETS_DIRECTORY),
+  buildViewer(ASSETS_DIRECTORY),
+  buildWebpageAssets(ASSETS_DIRECTORY),
+]);

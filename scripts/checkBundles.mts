@@ -10,7 +10,7 @@ async function bundleViewerAndWorkers(): Promise<string> {
   const outdir = path.resolve('build/viewer-and-workers');
   const entryPoints = ['viewer', 'src'].flatMap((directory) =>
     readdirSync(directory, { recursive: true, encoding: 'utf8' })
-      .filter((fileName) => path.basename(fileName) === 'main.ts')
+      .filter((fileName) => ['main.ts', 'injectedMain.ts'].includes(path.basename(fileName)))
       .map((fileName) => path.join(directory, fileName)),
   );
   rmSync(outdir, { recursive: true, force: true });

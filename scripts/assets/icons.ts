@@ -1,10 +1,8 @@
-import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createIconSvg, renderIconPng } from '../icons/iconArtwork';
+import { writeOutput } from './assetFiles';
 
-export async function buildAssets(outputDirectory: string): Promise<void> {
-  const iconDirectory = path.join(outputDirectory, 'icons');
-  await mkdir(iconDirectory);
+export async function buildIcons(outputDirectory: string): Promise<void> {
   const icons = {
     'icon.svg': createIconSvg('rounded'),
     'icon-192.png': await renderIconPng('rounded', 192),
@@ -13,6 +11,6 @@ export async function buildAssets(outputDirectory: string): Promise<void> {
     'apple-touch-icon.png': await renderIconPng('square', 180),
   };
   for (const [fileName, content] of Object.entries(icons)) {
-    await writeFile(path.join(iconDirectory, fileName), content);
+    await writeOutput(path.join(outputDirectory, 'icons', fileName), content);
   }
 }

@@ -2,8 +2,8 @@ import { createHash } from 'node:crypto';
 import { cp, mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { FALLBACK_FONT_FILES } from '../../viewer/pdf/fallbackFontFiles';
-import { buildInlinePage } from '../assetFiles';
-import { bundleClassicScript } from '../bundleClassicScript';
+import { buildInlinePage } from './assetFiles';
+import { bundleClassicScript } from './bundleClassicScript';
 
 const STYLESHEET_PATHS = ['viewer/viewer.css', 'viewer/epub/epub.css'];
 
@@ -34,7 +34,7 @@ async function hashDirectory(directory: string): Promise<string> {
   return hash.digest('hex');
 }
 
-export async function buildAssets(outputDirectory: string): Promise<void> {
+export async function buildViewer(outputDirectory: string): Promise<void> {
   const resolveOutput = (name: string) => path.join(outputDirectory, 'viewer', name);
   await mkdir(resolveOutput('fonts'), { recursive: true });
   await writeFile(
@@ -44,6 +44,10 @@ export async function buildAssets(outputDirectory: string): Promise<void> {
   await writeFile(
     resolveOutput('pdf.worker.js'),
     await bundleClassicScript('viewer/pdf/worker/main.ts'),
+  );
+  await writeFile(
+    resolveOutput('export.worker.js'),
+    await bundleClassicScript('viewer/ink/export/worker/main.ts'),
   );
   await cp('node_modules/@embedpdf/pdfium/dist/pdfium.wasm', resolveOutput('pdfium.wasm'));
   for (const { packageName, fileName } of FALLBACK_FONT_FILES) {

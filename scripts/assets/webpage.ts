@@ -1,6 +1,6 @@
 import path from 'node:path';
-import { buildInlinePage, writeOutput } from '../assetFiles';
-import { bundleClassicScript } from '../bundleClassicScript';
+import { buildInlinePage, writeOutput } from './assetFiles';
+import { bundleClassicScript } from './bundleClassicScript';
 
 /** Hermes cannot turn a function back into text, so phones import their script as a string. */
 export const PAGE_SCRIPT_PATH = 'build/generated/pageScript.json';
@@ -18,7 +18,7 @@ function createContentSecurityPolicy(scriptSource: string): string {
   ].join('; ');
 }
 
-export async function buildAssets(outputDirectory: string): Promise<void> {
+export async function buildWebpageAssets(outputDirectory: string): Promise<void> {
   await writeOutput(
     path.join(outputDirectory, 'webpage/index.html'),
     await buildInlinePage('viewer/webpage/frame', createContentSecurityPolicy),

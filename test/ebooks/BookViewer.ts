@@ -2,7 +2,7 @@ import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import type { CommandName, CommandParams, CommandResult } from '../../protocol/viewer/commands';
 import type { TextView, TurnStep, ViewEntry } from '../../protocol/viewer/views';
-import { bundleClassicScript } from '../../scripts/bundleClassicScript';
+import { bundleClassicScript } from '../../scripts/assets/bundleClassicScript';
 import { ASSETS_DIRECTORY } from '../../scripts/paths';
 import type { WebViewDriver } from '../support/webView/WebViewDriver';
 import type { ViewerProbe } from './viewerProbe';
