@@ -158,7 +158,7 @@ export class DirectoryCloudStore implements CloudStore {
   private async loadIndex(): Promise<DirectoryIndex> {
     const sizeBytes = await this.remoteStore.getFileSize(INDEX_PATH);
     if (!sizeBytes) return { lastIdNumber: 0, sizesByHash: {}, files: [], backups: [] };
-    const bytes = await this.remoteStore.readFileHeader(INDEX_PATH, sizeBytes);
+    const bytes = await this.remoteStore.readFile(INDEX_PATH);
     return JSON.parse(new TextDecoder().decode(bytes)) as DirectoryIndex;
   }
 

@@ -3,7 +3,7 @@ import { STAMP_NAMES } from './stamps/stamps';
 
 const MAX_NOTE_LENGTH = 500;
 
-const fractionSchema = z.number().min(0).max(1);
+export const fractionSchema = z.number().min(0).max(1);
 /** A fraction of the page's width. */
 const inkSizeSchema = z.number().positive().max(1);
 export const inkColorSchema = z.string().regex(/^#[0-9a-f]{6}$/i);

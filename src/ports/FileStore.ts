@@ -22,8 +22,8 @@ export interface FileStore {
   listFiles(directory: string): Promise<string[]>;
   /** Returns `null` if the file does not exist. */
   getFileSize(path: string): Promise<number | null>;
-  /** Returns the first `byteCount` bytes, or the whole file if it is shorter. */
-  readFileHeader(path: string, byteCount: number): Promise<Uint8Array>;
+  /** Returns the whole file, or at most its first `maxByteCount` bytes. */
+  readFile(path: string, maxByteCount?: number): Promise<Uint8Array>;
   /** Returns the SHA-256 digest in lowercase hexadecimal. */
   hashFile(path: string): Promise<string>;
   getFileHandle(path: string): Promise<FileHandle>;

@@ -1,6 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 import { EXPRESSIONS } from '../faces/faceScripts';
+import { expectNoAxeViolations } from '../support/accessibility';
 import { getButton, openApp, selectTab } from '../support/appActions';
 import {
   isCameraRunning,
@@ -47,7 +47,7 @@ test('the preview tries unsaved settings', async ({ page }) => {
     '90',
   );
   await expect(page.getByText('Turns: 0 forward, 1 back')).toBeVisible();
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  await expectNoAxeViolations(page);
 });
 
 test('the preview runs the camera only from its start until the tab is left', async ({ page }) => {

@@ -8,8 +8,12 @@ function encodeText(text: string): Uint8Array {
   return new TextEncoder().encode(text);
 }
 
-export async function readText(store: FileStore, path: string, byteCount = 100): Promise<string> {
-  return String.fromCharCode(...(await store.readFileHeader(path, byteCount)));
+export async function readText(
+  store: FileStore,
+  path: string,
+  maxByteCount?: number,
+): Promise<string> {
+  return String.fromCharCode(...(await store.readFile(path, maxByteCount)));
 }
 
 /** Each case starts with the text "abc" at `PATH`. */
@@ -31,7 +35,7 @@ function defineCase(
 export const FILE_STORE_CONTRACT: ContractCase[] = [
   defineCase('preserves every byte value of a subarray', [0, 127, 128, 255], async (store) => {
     await store.writeFile(PATH, Uint8Array.of(9, 0, 127, 128, 255, 9).subarray(1, 5));
-    return [...(await store.readFileHeader(PATH, 100))];
+    return [...(await store.readFile(PATH, 100))];
   }),
   defineCase('replaces a longer file on write', 'x', async (store) => {
     await store.writeFile(PATH, encodeText('x'));
@@ -101,7 +105,7 @@ export const FILE_STORE_CONTRACT: ContractCase[] = [
   defineCase('rejects every read of a missing file', [true, true, true], (store) =>
     Promise.all(
       [
-        store.readFileHeader(OTHER_PATH, 1),
+        store.readFile(OTHER_PATH, 1),
         store.hashFile(OTHER_PATH),
         store.getFileHandle(OTHER_PATH),
       ].map(hasRejected),

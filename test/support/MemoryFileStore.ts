@@ -40,13 +40,13 @@ export class MemoryFileStore implements FileStore {
     return Promise.resolve(this.files.get(path)?.size ?? null);
   }
 
-  async readFileHeader(path: string, byteCount?: number): Promise<Uint8Array> {
+  async readFile(path: string, maxByteCount?: number): Promise<Uint8Array> {
     const file = await this.getFileHandle(path);
-    return new Uint8Array(await file.slice(0, byteCount).arrayBuffer());
+    return new Uint8Array(await file.slice(0, maxByteCount).arrayBuffer());
   }
 
   async hashFile(path: string): Promise<string> {
-    const bytes = await this.readFileHeader(path);
+    const bytes = await this.readFile(path);
     return createHash('sha256').update(bytes).digest('hex');
   }
 

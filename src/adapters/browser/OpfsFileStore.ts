@@ -84,9 +84,9 @@ export class OpfsFileStore implements FileStore {
     return this.getFileHandle(path).then((file) => file.size, ignoreNotFound);
   }
 
-  async readFileHeader(path: string, byteCount: number): Promise<Uint8Array> {
+  async readFile(path: string, maxByteCount?: number): Promise<Uint8Array> {
     const file = await this.getFileHandle(path);
-    return new Uint8Array(await file.slice(0, byteCount).arrayBuffer());
+    return new Uint8Array(await file.slice(0, maxByteCount).arrayBuffer());
   }
 
   async hashFile(path: string): Promise<string> {

@@ -1,11 +1,11 @@
 import type { CloudFile } from '../../../protocol/api/files';
 import type { FileType } from '../../../protocol/viewer/documents';
+import { commitInBatches } from '../../storage/commitInBatches';
 import type { Database } from '../../storage/Database';
+import { hasLocalFile } from '../../storage/documentFiles';
 import type { TransferRequest } from '../../storage/schemas/cloud';
 import { DOCUMENTS, type DocumentRecord } from '../../storage/schemas/document';
-import { hasLocalFile } from '../library/import/importFile';
 import type { CloudDependencies } from './CloudDependencies';
-import { commitInBatches } from './commitInBatches';
 
 /** A PDF or an EPUB. */
 export type FileDocument = DocumentRecord & { type: FileType; sha256: string };

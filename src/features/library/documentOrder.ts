@@ -5,7 +5,7 @@ const MAX_RECENT_COUNT = 20;
 const MAX_FREQUENT_COUNT = 12;
 const MIN_FREQUENT_OPEN_COUNT = 2;
 
-function compareByLastOpened(first: DocumentRecord, second: DocumentRecord): number {
+export function compareByLastOpened(first: DocumentRecord, second: DocumentRecord): number {
   return compareStrings(second.lastOpenedAt ?? '', first.lastOpenedAt ?? '');
 }
 

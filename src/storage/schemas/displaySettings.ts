@@ -1,10 +1,9 @@
 import { z } from 'zod';
+import { fractionSchema } from '../../../ink/pageInk';
 import { pageIndexSchema } from '../../../protocol/viewer/documents';
 import { fontSizePctSchema, pageFitSchema, pageThemeSchema } from '../../../protocol/viewer/views';
 import { recordSchema, type SettingsDefinition } from '../collectionDefinition';
 import type { SettingsValues } from '../settings';
-
-const fractionSchema = z.number().min(0).max(1);
 
 const playingStepSchema = z.object({
   pageIndex: pageIndexSchema,

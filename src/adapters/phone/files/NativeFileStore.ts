@@ -66,8 +66,8 @@ export class NativeFileStore implements FileStore {
     return (await fs.stat(resolvePath(path))).size;
   }
 
-  async readFileHeader(path: string, byteCount: number): Promise<Uint8Array> {
-    const length = Math.min(byteCount, (await fs.stat(resolvePath(path))).size);
+  async readFile(path: string, maxByteCount = Infinity): Promise<Uint8Array> {
+    const length = Math.min(maxByteCount, (await fs.stat(resolvePath(path))).size);
     // Android's `read` throws on an empty file, and iOS's reads the whole file for a length of 0.
     if (length === 0) return new Uint8Array();
     return toByteArray(await fs.read(resolvePath(path), length, 0, 'base64'));

@@ -5,8 +5,8 @@ import { DOCUMENTS } from '../../../storage/schemas/document';
 import { SET_LISTS } from '../../../storage/schemas/setList';
 import { listFileDocuments, type FileDocument } from '../cloudCopies';
 import type { CloudDependencies } from '../CloudDependencies';
-import { runConcurrently } from '../runConcurrently';
 import { LocalFileError, uploadDocumentFile } from '../transfers/executeTransfer';
+import { runConcurrently } from '../transfers/runConcurrently';
 import type { RecordUploader } from './RecordUploader';
 
 /** The rest of the progress is uploading records. */

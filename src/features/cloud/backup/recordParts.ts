@@ -58,6 +58,6 @@ export async function readRecordPart(
   fileStore: FileStore,
   path: string,
 ): Promise<RecordPartEntries> {
-  const bytes = await fileStore.readFileHeader(path, (await fileStore.getFileSize(path)) ?? 0);
+  const bytes = await fileStore.readFile(path);
   return recordPartSchema.parse(JSON.parse(new TextDecoder().decode(bytes)));
 }

@@ -4,12 +4,11 @@ import type { ProgressOptions } from '../../../ports/FileStore';
 import { Collection } from '../../../storage/Collection';
 import type { CollectionDefinition, StoredRecord } from '../../../storage/collectionDefinition';
 import { decodeEnvelope } from '../../../storage/envelope';
-import { runWithTemporaryFile } from '../../../storage/temporaryFiles';
 import { findBackupCollection } from '../backup/backupCollections';
 import { readRecordPart } from '../backup/recordParts';
-import { checkFileHash } from '../checkFileHash';
 import type { CloudDependencies } from '../CloudDependencies';
-import { runConcurrently } from '../runConcurrently';
+import { downloadVerifiedFile } from '../transfers/downloadVerifiedFile';
+import { runConcurrently } from '../transfers/runConcurrently';
 
 const NEWER_BACKUP_MESSAGE =
   'This backup was made by a newer version of the app. Update the app, then restore it.';
@@ -35,11 +34,12 @@ export async function downloadRecords(
   await runConcurrently(parts, async ({ collection, sha256 }) => {
     const definition = findBackupCollection(collection)?.definition;
     if (!definition) throw new UserFacingError(NEWER_BACKUP_MESSAGE);
-    const entries = await runWithTemporaryFile(fileStore, async (path) => {
-      await store.downloadBlob(sha256, path, { signal });
-      await checkFileHash(fileStore, path, sha256);
-      return readRecordPart(fileStore, path);
-    });
+    const entries = await downloadVerifiedFile(
+      fileStore,
+      sha256,
+      (path) => store.downloadBlob(sha256, path, { signal }),
+      (path) => readRecordPart(fileStore, path),
+    );
     for (const [id, json] of entries) {
       const entry = decodeEnvelope(definition, json);
       if (entry.status === 'newerFormat') throw new UserFacingError(NEWER_BACKUP_MESSAGE);

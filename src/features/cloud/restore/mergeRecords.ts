@@ -1,10 +1,10 @@
 import type { StoredRecord } from '../../../storage/collectionDefinition';
+import { commitInBatches } from '../../../storage/commitInBatches';
 import type { Database } from '../../../storage/Database';
 import { DOCUMENTS } from '../../../storage/schemas/document';
 import { SET_LISTS } from '../../../storage/schemas/setList';
 import type { WriteBatch } from '../../../storage/WriteBatch';
 import { BACKUP_COLLECTIONS, type BackupCollection } from '../backup/backupCollections';
-import { commitInBatches } from '../commitInBatches';
 import { selectNewer } from './conflicts';
 import type { BackupRecords } from './downloadRecords';
 import { matchParents, wasDeletedLater, type ParentMatches } from './matchParents';

@@ -1,8 +1,8 @@
 import { CloudError } from '../../../core/CloudError';
-import { compareStrings } from '../../../core/searchText';
 import type { ProgressOptions } from '../../../ports/FileStore';
+import { hasLocalFile } from '../../../storage/documentFiles';
 import type { TransferRequest } from '../../../storage/schemas/cloud';
-import { hasLocalFile } from '../../library/import/importFile';
+import { compareByLastOpened } from '../../library/documentOrder';
 import { createTransferRequest, listFileDocuments } from '../cloudCopies';
 import type { CloudSession } from '../cloudSession';
 import { downloadRecords } from './downloadRecords';
@@ -19,9 +19,7 @@ async function listRequiredDownloads(
 ): Promise<TransferRequest[]> {
   const requests: TransferRequest[] = [];
   // What was played last is most likely needed first.
-  const documents = listFileDocuments(database).sort((first, second) =>
-    compareStrings(second.lastOpenedAt ?? '', first.lastOpenedAt ?? ''),
-  );
+  const documents = listFileDocuments(database).sort(compareByLastOpened);
   for (const document of documents) {
     if (pinnedHashes.has(document.sha256) && !(await hasLocalFile(fileStore, document))) {
       requests.push(createTransferRequest('download', document, libraryId));

@@ -2,11 +2,11 @@ import { isRetryableError } from '../../../core/CloudError';
 import { createEmitter } from '../../../core/emitter';
 import { describeError, UserFacingError } from '../../../core/errors';
 import { createStore, type Store } from '../../../core/store';
+import { commitInBatches } from '../../../storage/commitInBatches';
 import { CLOUD_TRANSFERS, type TransferRequest } from '../../../storage/schemas/cloud';
 import type { CloudDependencies } from '../CloudDependencies';
-import { commitInBatches } from '../commitInBatches';
-import { MAX_CONCURRENT_TRANSFERS } from '../runConcurrently';
 import { executeTransfer } from './executeTransfer';
+import { MAX_CONCURRENT_TRANSFERS } from './runConcurrently';
 
 /** An import's password prompt waits for the Reader to close, and the Reader may await a download. */
 const MAX_CONCURRENT_IMPORTS = MAX_CONCURRENT_TRANSFERS - 1;

@@ -1,10 +1,9 @@
 import { isCloudError } from '../../../core/CloudError';
 import { UserFacingError } from '../../../core/errors';
 import type { ProgressOptions } from '../../../ports/FileStore';
+import { hasIntactFile, hasLocalFile } from '../../../storage/documentFiles';
 import { getDocumentPath } from '../../../storage/filePaths';
 import type { TransferRequest } from '../../../storage/schemas/cloud';
-import { runWithTemporaryFile } from '../../../storage/temporaryFiles';
-import { checkFileHash } from '../checkFileHash';
 import {
   createCloudCopyFields,
   findFileDocument,
@@ -15,7 +14,7 @@ import {
   type FileDocument,
 } from '../cloudCopies';
 import type { CloudDependencies } from '../CloudDependencies';
-import { hasLocalFile } from '../../library/import/importFile';
+import { downloadVerifiedFile } from './downloadVerifiedFile';
 
 export class LocalFileError extends UserFacingError {
   override readonly name = 'LocalFileError';
@@ -37,7 +36,7 @@ export async function uploadDocumentFile(
     await updateFileLocation(database, sha256, createCloudCopyFields(libraryId, fileId));
   } catch (error) {
     const isDamaged =
-      isCloudError(error, 'checksumMismatch') && (await fileStore.hashFile(path)) !== sha256;
+      isCloudError(error, 'checksumMismatch') && !(await hasIntactFile(fileStore, document));
     throw isDamaged ? new LocalFileError() : error;
   }
 }
@@ -57,20 +56,6 @@ async function downloadContent(
     // A backup may still pin the content.
     await store.downloadBlob(sha256, path, options);
   }
-}
-
-/** Passes the temporary file to `storeFile` only if it has the expected hash. */
-function downloadFile(
-  dependencies: CloudDependencies,
-  request: TransferRequest,
-  options: ProgressOptions,
-  storeFile: (temporaryPath: string) => Promise<void>,
-): Promise<void> {
-  return runWithTemporaryFile(dependencies.fileStore, async (path) => {
-    await downloadContent(dependencies, request, path, options);
-    await checkFileHash(dependencies.fileStore, path, request.sha256);
-    await storeFile(path);
-  });
 }
 
 /** During the download, `requested` may have been deleted, and its file added under another ID. */
@@ -108,17 +93,18 @@ export async function executeTransfer(
   const { database, fileStore, libraryId, importFile } = dependencies;
   const { sha256, fileId, fileName } = request;
   const document = findFileDocument(database, sha256);
+  const download = (path: string) => downloadContent(dependencies, request, path, options);
   switch (request.kind) {
     case 'upload':
       if (!document) return;
       return uploadDocumentFile(dependencies, document, options);
     case 'download':
       if (!document) return;
-      return downloadFile(dependencies, request, options, (path) =>
+      return downloadVerifiedFile(fileStore, sha256, download, (path) =>
         storeDownloadedFile(dependencies, document, path),
       );
     case 'import':
-      return downloadFile(dependencies, request, options, async (path) => {
+      return downloadVerifiedFile(fileStore, sha256, download, async (path) => {
         const handle = await fileStore.getFileHandle(path);
         await importFile({ name: fileName, sizeBytes: null, handle }, options.signal);
         if (fileId === null) return;

@@ -57,6 +57,6 @@ export async function identifyFile(fileStore: FileStore, path: string): Promise<
   const sizeBytes = await fileStore.getFileSize(path);
   if (!sizeBytes) throw new UserFacingError(EMPTY_FILE_MESSAGE);
   checkSizeLimit(sizeBytes);
-  const type = detectFileType(await fileStore.readFileHeader(path, FILE_HEADER_LENGTH));
+  const type = detectFileType(await fileStore.readFile(path, FILE_HEADER_LENGTH));
   return { type, sizeBytes, sha256: await fileStore.hashFile(path) };
 }

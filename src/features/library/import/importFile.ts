@@ -1,13 +1,9 @@
 import { createUuid } from '../../../core/uuid';
 import type { ExternalFile } from '../../../ports/fileExchange';
-import type { FileStore, ProgressOptions } from '../../../ports/FileStore';
+import type { ProgressOptions } from '../../../ports/FileStore';
+import { hasIntactFile } from '../../../storage/documentFiles';
 import { createTemporaryPath, getDocumentPath } from '../../../storage/filePaths';
-import {
-  createDocumentFields,
-  DOCUMENTS,
-  normalizeTitle,
-  type DocumentRecord,
-} from '../../../storage/schemas/document';
+import { createDocumentFields, DOCUMENTS, normalizeTitle } from '../../../storage/schemas/document';
 import { TUNE_LISTS } from '../../../storage/schemas/tuneList';
 import { discardFile } from '../../../storage/temporaryFiles';
 import type { LibraryDependencies } from '../LibraryDependencies';
@@ -82,20 +78,6 @@ export async function importFile(
   } finally {
     await discardFile(fileStore, path);
   }
-}
-
-export async function hasLocalFile(
-  fileStore: FileStore,
-  document: DocumentRecord,
-): Promise<boolean> {
-  if (document.localPath === null) return false;
-  return (await fileStore.getFileSize(document.localPath)) === document.sizeBytes;
-}
-
-async function hasIntactFile(fileStore: FileStore, document: DocumentRecord): Promise<boolean> {
-  const { localPath, sha256 } = document;
-  if (localPath === null || !(await hasLocalFile(fileStore, document))) return false;
-  return (await fileStore.hashFile(localPath)) === sha256;
 }
 
 function chooseTitle(embeddedTitle: string | null, fileName: string): string {

@@ -1,7 +1,6 @@
 import { toByteArray } from 'base64-js';
 import type { FileStore } from '../../../ports/FileStore';
-import { createTemporaryPath } from '../../../storage/filePaths';
-import { discardFile } from '../../../storage/temporaryFiles';
+import { runWithTemporaryFile } from '../../../storage/temporaryFiles';
 import type { ImportQueue } from '../import/ImportQueue';
 
 const SAMPLE_FILE_NAME = 'Bach – Prelude in C major.pdf';
@@ -15,15 +14,12 @@ export async function importSampleScore(
   importQueue: ImportQueue,
 ): Promise<string | null> {
   const bytes = toByteArray((await import('./sampleScore.json')).default.base64);
-  const path = createTemporaryPath('pdf');
-  try {
+  return runWithTemporaryFile(fileStore, async (path) => {
     await fileStore.writeFile(path, bytes);
     const handle = await fileStore.getFileHandle(path);
     const [result] = await importQueue.importFiles([
       { name: SAMPLE_FILE_NAME, sizeBytes: bytes.length, handle },
     ]);
     return result && result.status !== 'failed' ? result.documentId : null;
-  } finally {
-    await discardFile(fileStore, path);
-  }
+  });
 }

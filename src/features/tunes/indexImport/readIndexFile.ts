@@ -19,7 +19,7 @@ export async function readIndexFile(fileStore: FileStore, file: ExternalFile): P
       const sizeBytes = await fileStore.getFileSize(path);
       if (!sizeBytes) throw new UserFacingError('It is empty.');
       checkIndexSize(sizeBytes);
-      return parseIndexTable(await fileStore.readFileHeader(path, sizeBytes));
+      return parseIndexTable(await fileStore.readFile(path));
     });
   } finally {
     await file.release?.();

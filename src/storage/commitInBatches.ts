@@ -1,5 +1,5 @@
-import type { Database } from '../../storage/Database';
-import type { WriteBatch } from '../../storage/WriteBatch';
+import type { Database } from './Database';
+import type { WriteBatch } from './WriteBatch';
 
 /** On Android 8 to 11 a transaction can write at most 999 keys, and large ink takes several. */
 const ITEMS_PER_BATCH = 100;
