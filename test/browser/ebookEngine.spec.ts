@@ -1,4 +1,4 @@
-import { defineEngineTests } from '../ebooks/engineTests';
-import { launchChromiumWebView } from '../support/webView/launchChromiumWebView';
+import { defineEngineTests } from '../viewer/epub/engineTests';
+import { launchChromiumWebView } from '../viewer/launchChromiumWebView';
 
 defineEngineTests(launchChromiumWebView);

@@ -1,10 +1,4 @@
 import { expect, test, type Page } from '@playwright/test';
-import {
-  expectTextOnScreen,
-  getBookLink,
-  getBookText,
-  getChapterFrame,
-} from '../ebooks/bookActions';
 import { createComicEpub, createEpub, createProse, createXhtml } from '../fixtures/bookEpub';
 import { createScriptedChapter, createScriptedEpub } from '../fixtures/scriptedEpub';
 import {
@@ -15,6 +9,12 @@ import {
   pressReaderButton,
   showReaderBars,
 } from '../support/appActions';
+import {
+  expectTextOnScreen,
+  getBookLink,
+  getBookText,
+  getChapterFrame,
+} from '../support/bookActions';
 import { enableGestures, getHapticTickCount, performGesture } from '../support/faceActions';
 import { respondWith, startLoopbackSite } from '../support/loopbackSite';
 import {

@@ -19,29 +19,15 @@ import {
   measureSampleMarks,
   SAMPLE_NOTE,
 } from '../support/inkPixels';
+import { renderWithPoppler, runPoppler } from '../support/poppler';
 import { getPageCanvas, goToPage, openScore } from '../support/readerActions';
 
 const IMPORT_TIMEOUT_MS = 120_000;
 
 const resolveDocument = requireDataDirectory('DOCUMENTS_DIR');
 
-/** Runs a Poppler tool on one page of a PDF. */
-function runPoppler(tool: string, filePath: string, pageNumber: number, ...args: string[]): Buffer {
-  const pageRange = ['-f', String(pageNumber), '-l', String(pageNumber)];
-  return execFileSync(tool, [...pageRange, filePath, ...args], { maxBuffer: 1e8, stdio: 'pipe' });
-}
-
 function renderPage(filePath: string, pageNumber: number, ...args: string[]): Buffer {
-  return runPoppler(
-    'pdftoppm',
-    filePath,
-    pageNumber,
-    '-png',
-    '-cropbox',
-    '-scale-to',
-    '2000',
-    ...args,
-  );
+  return renderWithPoppler(filePath, pageNumber, 2000, ...args);
 }
 
 function extractText(filePath: string, pageNumber: number): string {

@@ -1,4 +1,4 @@
-import { defineEngineTests } from '../ebooks/engineTests';
-import { launchWebKitWebView } from '../support/webView/launchWebKitWebView';
+import { defineEngineTests } from '../viewer/epub/engineTests';
+import { launchWebKitWebView } from '../viewer/launchWebKitWebView';
 
 defineEngineTests(launchWebKitWebView);

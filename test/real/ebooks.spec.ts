@@ -1,10 +1,9 @@
 import { readdirSync } from 'node:fs';
-import { pathToFileURL } from 'node:url';
 import { expect, test } from '@playwright/test';
-import { FORWARD } from '../ebooks/BookViewer';
-import { ViewerSuite } from '../ebooks/ViewerSuite';
 import { requireDataDirectory } from '../support/externalData';
-import { WEB_VIEW_LAUNCHERS } from '../support/webView/launchers';
+import { FORWARD } from '../viewer/FileUrlViewer';
+import { WEB_VIEW_LAUNCHERS } from '../viewer/launchers';
+import { ViewerSuite } from '../viewer/ViewerSuite';
 
 const resolveDocument = requireDataDirectory('DOCUMENTS_DIR');
 
@@ -24,8 +23,8 @@ for (const [engineName, launchWebView] of Object.entries(WEB_VIEW_LAUNCHERS)) {
     const suite = new ViewerSuite(launchWebView);
 
     async function showBook(fileName: string) {
-      const url = pathToFileURL(resolveDocument(`epub/${fileName}`)).href;
-      const summary = await suite.viewer.openBook(url, fileName);
+      const filePath = resolveDocument(`epub/${fileName}`);
+      const summary = await suite.viewer.openDocument(filePath, fileName);
       await suite.viewer.showBook();
       return summary;
     }

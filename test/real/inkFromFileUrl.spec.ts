@@ -7,9 +7,10 @@ import { getScanPdf } from '../fixtures/largeScanPdf';
 import { createStroke } from '../fixtures/strokes';
 import { requireDataDirectory } from '../support/externalData';
 import { expectSameEdges, findColorEdges } from '../support/inkPixels';
-import { DOCUMENT_ID as documentId, FileUrlViewer } from '../support/webView/FileUrlViewer';
-import { WEB_VIEW_LAUNCHERS } from '../support/webView/launchers';
-import type { WebViewDriver } from '../support/webView/WebViewDriver';
+import { DOCUMENT_ID as documentId } from '../viewer/FileUrlViewer';
+import { WEB_VIEW_LAUNCHERS } from '../viewer/launchers';
+import { expectNewContent } from '../viewer/screenPixels';
+import { ViewerSuite } from '../viewer/ViewerSuite';
 
 const resolveDocument = requireDataDirectory('DOCUMENTS_DIR');
 
@@ -19,22 +20,17 @@ const SAVED_PAGE = { annotationId: 'annotation', pageIndex: 0, strokes: [STROKE]
 
 for (const [engineName, launchWebView] of Object.entries(WEB_VIEW_LAUNCHERS)) {
   test.describe(`ink from file:// in ${engineName}`, () => {
-    let driver: WebViewDriver;
-
-    test.beforeEach(async () => {
-      driver = await launchWebView();
-    });
-
-    test.afterEach(() => driver.close());
+    const suite = new ViewerSuite(launchWebView);
 
     test('an export crosses the JSON bridge in chunks', async () => {
-      const viewer = new FileUrlViewer(driver);
-      const pageCount = await viewer.openDocument((await getScanPdf(2)).filePath, 'pdf');
-      await viewer.sendCommand('updateInk', { documentId, pages: [SAVED_PAGE] });
-      const { file, sizeBytes } = await viewer.sendCommand('exportPdf', { documentId });
+      const { pageCount } = await suite.viewer.openDocument((await getScanPdf(2)).filePath);
+      await suite.viewer.sendCommand('updateInk', { documentId, pages: [SAVED_PAGE] });
+      const { file, sizeBytes } = await suite.viewer.sendCommand('exportPdf', { documentId });
       const chunks: Buffer[] = [];
       for (let offset = 0; offset < sizeBytes; offset += EXPORT_CHUNK_BYTES) {
-        chunks.push(Buffer.from(await viewer.sendCommand('readExportChunk', { offset }), 'base64'));
+        chunks.push(
+          Buffer.from(await suite.viewer.sendCommand('readExportChunk', { offset }), 'base64'),
+        );
       }
 
       expect(file).toBeNull();
@@ -43,23 +39,11 @@ for (const [engineName, launchWebView] of Object.entries(WEB_VIEW_LAUNCHERS)) {
     });
 
     test('an EPUB screen can be recorded, drawn again and marked', async () => {
-      const viewer = new FileUrlViewer(driver);
-      await viewer.openDocument(resolveDocument('epub/moby-dick.epub'), 'epub');
-      const appearance = {
-        theme: 'light',
-        fit: 'page',
-        fontSizePct: 100,
-        flow: 'paginated',
-      } as const;
-      await viewer.showView({
-        kind: 'text',
-        documentId,
-        startPageIndex: 40,
-        endPageIndex: 50,
-        ...appearance,
-      });
-      const textPage = (await viewer.sendCommand('captureTextPage', {}))?.textPage;
-      const { dataUri } = await viewer.sendCommand('renderBackdrop', {
+      await suite.viewer.openDocument(resolveDocument('epub/moby-dick.epub'));
+      await expectNewContent(suite.driver, () => suite.viewer.showBook({ startPageIndex: 40 }));
+
+      const textPage = (await suite.viewer.sendCommand('captureTextPage', {}))?.textPage;
+      const { dataUri } = await suite.viewer.sendCommand('renderBackdrop', {
         documentId,
         textPage,
         pageIndex: 40,
@@ -67,7 +51,7 @@ for (const [engineName, launchWebView] of Object.entries(WEB_VIEW_LAUNCHERS)) {
         pageWidthPx: 800,
         bounds: UNIT_RECT,
       });
-      await viewer.sendCommand('updateInk', {
+      await suite.viewer.sendCommand('updateInk', {
         documentId,
         pages: [{ ...SAVED_PAGE, textLayout: textPage?.layout }],
       });
@@ -75,7 +59,7 @@ for (const [engineName, launchWebView] of Object.entries(WEB_VIEW_LAUNCHERS)) {
       const { channels } = await sharp(await (await fetch(dataUri)).arrayBuffer()).stats();
       expect(channels[0]?.stdev).toBeGreaterThan(20);
       expectSameEdges(
-        await findColorEdges(await driver.takeScreenshot(), STROKE.color),
+        await findColorEdges(await suite.driver.takeScreenshot(), STROKE.color),
         STROKE.points.flat(),
       );
     });

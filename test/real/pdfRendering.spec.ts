@@ -70,7 +70,13 @@ for (const { title, filePath, pageCount } of listPdfs()) {
         canvas.toDataURL(),
       );
       const actual = Buffer.from(dataUri.slice(dataUri.indexOf(',') + 1), 'base64');
-      const expected = renderWithPoppler(filePath, pageNumber, 1200, PASSWORDS[title]);
+      const expected = renderWithPoppler(
+        filePath,
+        pageNumber,
+        1200,
+        '-upw',
+        PASSWORDS[title] ?? '',
+      );
       expect(await correlatePictures(actual, expected), `page ${pageNumber}`).toBeGreaterThan(
         MIN_CORRELATION,
       );

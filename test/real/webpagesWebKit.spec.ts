@@ -12,8 +12,8 @@ import {
 import { TEST_ORIGIN } from '../support/addresses';
 import { InjectedPage } from '../support/InjectedPage';
 import { test } from '../support/webActions';
-import { launchWebKitWebView } from '../support/webView/launchWebKitWebView';
-import type { WebViewDriver } from '../support/webView/WebViewDriver';
+import { launchWebKitWebView } from '../viewer/launchWebKitWebView';
+import type { WebViewDriver } from '../viewer/WebViewDriver';
 
 let driver: WebViewDriver;
 

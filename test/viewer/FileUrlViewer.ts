@@ -1,26 +1,30 @@
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import type { CommandName, CommandParams, CommandResult } from '../../protocol/viewer/commands';
-import type { TextView, TurnStep, ViewEntry } from '../../protocol/viewer/views';
+import type { TextView, TurnStep, View, ViewEntry } from '../../protocol/viewer/views';
 import { bundleClassicScript } from '../../scripts/assets/bundleClassicScript';
 import { ASSETS_DIRECTORY } from '../../scripts/paths';
-import type { WebViewDriver } from '../support/webView/WebViewDriver';
+import { expectNewContent } from './screenPixels';
 import type { ViewerProbe } from './viewerProbe';
+import type { WebViewDriver } from './WebViewDriver';
 
 const VIEWER_FILE_URL = pathToFileURL(path.join(ASSETS_DIRECTORY, 'viewer/index.html')).href;
 export const FORWARD: TurnStep = { direction: 'forward', scrollStepPct: null };
 export const BACK: TurnStep = { direction: 'back', scrollStepPct: null };
 
-type ViewerPage = Pick<WebViewDriver, 'loadUrl' | 'evaluateExpression'>;
+export const DOCUMENT_ID = 'book';
+const VIEW_DEFAULTS = { documentId: DOCUMENT_ID, theme: 'light', fit: 'page' } as const;
+
+export function createPageView(pageIndex: number): View {
+  return { ...VIEW_DEFAULTS, kind: 'page', pageIndex, cropMargins: false };
+}
 
 export function createTextView(changes: Partial<TextView> = {}): TextView {
   return {
+    ...VIEW_DEFAULTS,
     kind: 'text',
-    documentId: 'book',
     startPageIndex: 0,
     endPageIndex: 0,
-    theme: 'light',
-    fit: 'page',
     fontSizePct: 100,
     flow: 'paginated',
     ...changes,
@@ -28,17 +32,17 @@ export function createTextView(changes: Partial<TextView> = {}): TextView {
 }
 
 /** Drives the built viewer, from file://, through its protocol, without the app. */
-export class BookViewer {
+export class FileUrlViewer {
   private view = createTextView();
 
-  private constructor(private readonly page: ViewerPage) {}
+  private constructor(private readonly page: WebViewDriver) {}
 
-  static async loadViewer(page: ViewerPage): Promise<BookViewer> {
+  static async loadViewer(page: WebViewDriver): Promise<FileUrlViewer> {
     await page.loadUrl(VIEWER_FILE_URL);
     await page.evaluateExpression(
-      `(() => { ${await bundleClassicScript('test/ebooks/viewerProbe.ts')} })()`,
+      `(() => { ${await bundleClassicScript('test/viewer/viewerProbe.ts')} })()`,
     );
-    return new BookViewer(page);
+    return new FileUrlViewer(page);
   }
 
   callProbe<Name extends keyof ViewerProbe>(name: Name, ...args: Parameters<ViewerProbe[Name]>) {
@@ -50,9 +54,15 @@ export class BookViewer {
     return this.callProbe('sendCommand', name, params) as Promise<CommandResult<Name>>;
   }
 
-  async openBook(url: string, documentId = 'book') {
-    const request = { documentId, type: 'epub', file: url, password: null } as const;
-    const summary = await this.sendCommand('openDocument', request);
+  async openDocument(filePath: string, documentId = DOCUMENT_ID) {
+    const type = filePath.endsWith('.pdf') ? 'pdf' : 'epub';
+    const file = pathToFileURL(filePath).href;
+    const summary = await this.sendCommand('openDocument', {
+      documentId,
+      type,
+      file,
+      password: null,
+    });
     this.view = createTextView({ documentId, endPageIndex: summary.pageCount - 1 });
     return summary;
   }
@@ -69,6 +79,18 @@ export class BookViewer {
   async turnView(step = FORWARD) {
     const result = await this.sendCommand('turnView', { ...step, adjacentView: null });
     return result.outcome !== 'atEdge' && result.offset.kind === 'text' ? result.offset : null;
+  }
+
+  /** Fails unless the page becomes visible. */
+  async showPdfPage(pageIndex: number): Promise<void> {
+    const params = { view: createPageView(pageIndex), entry: { at: 'start' } } as const;
+    await expectNewContent(this.page, () => this.sendCommand('showView', params));
+  }
+
+  /** Turns forward and returns the outcome. Fails unless other content becomes visible. */
+  async turnToNewContent(adjacentView: View | null): Promise<string> {
+    const params = { ...FORWARD, adjacentView };
+    return (await expectNewContent(this.page, () => this.sendCommand('turnView', params))).outcome;
   }
 
   readScreen(): Promise<string> {

@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { expect, test } from '@playwright/test';
 import { z } from 'zod';
-import { TEST_PORT } from '../addresses';
+import { TEST_PORT } from '../support/addresses';
 import type { WebViewDriver } from './WebViewDriver';
 
 const WEBDRIVER_RIGHT_ARROW = '\uE014';

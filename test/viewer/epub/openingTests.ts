@@ -1,8 +1,13 @@
 import { expect, test } from '@playwright/test';
-import { MIB } from '../../protocol/units';
-import type { ViewerErrorCode } from '../../protocol/viewer/ViewerError';
-import { createEncryptionXml, createEpubFiles, createXhtml, createZip } from '../fixtures/bookEpub';
-import type { ViewerSuite } from './ViewerSuite';
+import { MIB } from '../../../protocol/units';
+import type { ViewerErrorCode } from '../../../protocol/viewer/ViewerError';
+import {
+  createEncryptionXml,
+  createEpubFiles,
+  createXhtml,
+  createZip,
+} from '../../fixtures/bookEpub';
+import type { ViewerSuite } from '../ViewerSuite';
 
 const BOOK_FILES = createEpubFiles('Book', { chapters: [createXhtml('<p>Text</p>')] });
 

@@ -1,5 +1,5 @@
 import { chromium } from '@playwright/test';
-import { getChromiumLaunchOptions } from '../../../scripts/chromium';
+import { getChromiumLaunchOptions } from '../../scripts/chromium';
 import type { WebViewDriver } from './WebViewDriver';
 
 /** The engine of Android's WebView. */

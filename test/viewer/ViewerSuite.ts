@@ -1,14 +1,13 @@
 import { writeFile } from 'node:fs/promises';
-import { pathToFileURL } from 'node:url';
 import { test } from '@playwright/test';
 import { createEpub, createXhtml, type EpubOptions } from '../fixtures/bookEpub';
-import type { WebViewDriver } from '../support/webView/WebViewDriver';
-import { BookViewer } from './BookViewer';
+import { DOCUMENT_ID, FileUrlViewer } from './FileUrlViewer';
+import type { WebViewDriver } from './WebViewDriver';
 
 /** Gives each test of the enclosing suite a fresh viewer page, in one shared browser. */
 export class ViewerSuite {
   driver!: WebViewDriver;
-  viewer!: BookViewer;
+  viewer!: FileUrlViewer;
 
   constructor(launchWebView: () => Promise<WebViewDriver>) {
     test.describe.configure({ mode: 'default' });
@@ -16,15 +15,18 @@ export class ViewerSuite {
       this.driver = await launchWebView();
     });
     test.beforeEach(async () => {
-      this.viewer = await BookViewer.loadViewer(this.driver);
+      this.viewer = await FileUrlViewer.loadViewer(this.driver);
     });
     test.afterAll(() => this.driver.close());
   }
 
-  async openFile({ buffer }: { buffer: Buffer }, documentId = 'book') {
-    const filePath = test.info().outputPath(`${documentId}.epub`);
+  async openFile(
+    { name = 'book.epub', buffer }: { name?: string; buffer: Buffer },
+    documentId = DOCUMENT_ID,
+  ) {
+    const filePath = test.info().outputPath(`${documentId} ${name}`);
     await writeFile(filePath, buffer);
-    return this.viewer.openBook(pathToFileURL(filePath).href, documentId);
+    return this.viewer.openDocument(filePath, documentId);
   }
 
   async showEpub(options: EpubOptions): Promise<void> {

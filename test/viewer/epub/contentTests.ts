@@ -5,10 +5,10 @@ import {
   createProse,
   createSvgPicture,
   createXhtml,
-} from '../fixtures/bookEpub';
-import { createScriptedEpub } from '../fixtures/scriptedEpub';
-import { startLoopbackSite } from '../support/loopbackSite';
-import type { ViewerSuite } from './ViewerSuite';
+} from '../../fixtures/bookEpub';
+import { createScriptedEpub } from '../../fixtures/scriptedEpub';
+import { startLoopbackSite } from '../../support/loopbackSite';
+import type { ViewerSuite } from '../ViewerSuite';
 
 const CHAPTER_VARIANTS = {
   'is not well-formed XML': '<html><head><title/></head><body><p>Café&nbsp;<br>crème</body></html>',

@@ -22,7 +22,8 @@ function receiveMessage(json: string): void {
 function sendCommand<Name extends CommandName>(name: Name, params: CommandParams<Name>) {
   return pendingRequests.addRequest((requestId) => {
     const data = JSON.stringify({ requestId, name, params });
-    window.dispatchEvent(new MessageEvent('message', { data }));
+    // Android dispatches on the document and iOS on the window, so requests alternate between them.
+    (requestId % 2 === 0 ? document : window).dispatchEvent(new MessageEvent('message', { data }));
   }) as Promise<CommandResult<Name>>;
 }
 

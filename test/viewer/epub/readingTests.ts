@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
-import { createComicEpub, createNovelEpub, createProse } from '../fixtures/bookEpub';
-import { BACK, createTextView, FORWARD } from './BookViewer';
-import type { ViewerSuite } from './ViewerSuite';
+import { createComicEpub, createNovelEpub, createProse } from '../../fixtures/bookEpub';
+import { BACK, createTextView, FORWARD } from '../FileUrlViewer';
+import type { ViewerSuite } from '../ViewerSuite';
 
 const WRITING_STYLES = {
   'left-to-right': 'direction: ltr',

@@ -1,5 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { getViewerFrame } from '../support/appActions';
+import { getViewerFrame } from './appActions';
 
 export function getChapterFrame(page: Page): Locator {
   return getViewerFrame(page).locator('iframe:visible');

@@ -1,8 +1,8 @@
-import type { WebViewDriver } from '../support/webView/WebViewDriver';
+import { ViewerSuite } from '../ViewerSuite';
+import type { WebViewDriver } from '../WebViewDriver';
 import { defineContentTests } from './contentTests';
 import { defineOpeningTests } from './openingTests';
 import { defineReadingTests } from './readingTests';
-import { ViewerSuite } from './ViewerSuite';
 
 /** What the EPUB engine must do in every browser engine, on generated books. */
 export function defineEngineTests(launchWebView: () => Promise<WebViewDriver>): void {
