@@ -1,10 +1,13 @@
 import type { RequestListener } from 'node:http';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
-import Fastify from 'fastify';
+import Fastify, { type FastifyInstance } from 'fastify';
 import { PAGE_FETCHER_PATH } from '../../protocol/web/pageFetcher';
 import type { PageFetcherOptions } from '../../server/pageFetcher/fetchPage';
 import { parseAllowedHosts } from '../../server/pageFetcher/guardedRequest';
-import { pageFetcherRoutes } from '../../server/pageFetcher/pageFetcherRoutes';
+import {
+  MAX_CONCURRENT_FETCHES,
+  pageFetcherRoutes,
+} from '../../server/pageFetcher/pageFetcherRoutes';
 import {
   lookupTestHost,
   respondWith,
@@ -32,15 +35,22 @@ function appendKoreanText(html: string): Buffer {
   return Buffer.concat([Buffer.from(html), EUC_KR_BYTES]);
 }
 
-async function requestPage(url: unknown, options: Partial<PageFetcherOptions> = {}) {
-  const app = Fastify().register(pageFetcherRoutes, {
+function createApp(options: Partial<PageFetcherOptions> = {}): FastifyInstance {
+  return Fastify().register(pageFetcherRoutes, {
     allowedHosts: ['listed.test'],
     maxSizeBytes: MAX_SIZE_BYTES,
     ...options,
     lookup: lookupTestHost,
   });
+}
+
+async function postUrl(app: FastifyInstance, url: unknown) {
   const response = await app.inject({ method: 'POST', url: PAGE_FETCHER_PATH, body: { url } });
   return { status: response.statusCode, ...response.json<{ code?: string; content?: string }>() };
+}
+
+function requestPage(url: unknown, options?: Partial<PageFetcherOptions>) {
+  return postUrl(createApp(options), url);
 }
 
 beforeEach(async () => {
@@ -190,6 +200,18 @@ describe('redirects', () => {
 });
 
 describe('limits', () => {
+  test('refuses a request only while the most pages are being fetched', async () => {
+    const app = createApp();
+    const pages = Array.from({ length: MAX_CONCURRENT_FETCHES + 1 }, () =>
+      postUrl(app, getUrl('/page')),
+    );
+
+    const refusals = (await Promise.all(pages)).filter(({ status }) => status !== 200);
+
+    expect(refusals).toMatchObject([{ status: 429, code: 'rateLimited' }]);
+    expect((await postUrl(app, getUrl('/page'))).status).toBe(200);
+  });
+
   test('accepts a page of exactly the maximum size', async () => {
     expect((await requestPage(getUrl('/at-limit'))).content).toHaveLength(MAX_SIZE_BYTES);
   });
