@@ -1,8 +1,10 @@
+import { setImmediate } from 'node:timers/promises';
 import { z } from 'zod';
 import { MemoryKeyValueStore } from '../../test/support/MemoryKeyValueStore';
 import { STORAGE_FULL_MESSAGE } from '../core/errors';
 import { recordSchema, type CollectionDefinition } from './collectionDefinition';
 import { Database } from './Database';
+import { decodeEnvelope } from './envelope';
 
 const noteSchema = recordSchema.extend({ text: z.string().min(1) });
 const NOTES: CollectionDefinition<z.infer<typeof noteSchema>> = {
@@ -127,6 +129,22 @@ describe('a large record', () => {
     await putNote(await Database.open(store), 'a', LARGE_TEXT);
     store.values.delete('chunk/note/a/1');
     expect((await loadNotesAfterRestart()).getEntry('a')).toEqual({ status: 'corrupt' });
+  });
+
+  test('is read whole while a longer version is being saved', async () => {
+    const database = await Database.open(store);
+    await putNote(database, 'a', LARGE_TEXT);
+    const getMany = store.getMany.bind(store);
+    jest
+      .spyOn(store, 'getMany')
+      .mockImplementation(async (keys) => setImmediate(await getMany(keys)));
+
+    const [envelopes] = await Promise.all([
+      database.readEnvelopes(NOTES, ['a']),
+      putNote(database, 'a', LARGE_TEXT + LARGE_TEXT),
+    ]);
+
+    expect(decodeEnvelope(NOTES, envelopes.get('a') ?? '').status).toBe('record');
   });
 
   test('frees its chunks when it is deleted', async () => {

@@ -38,7 +38,7 @@ function getId(definition: AnyDefinition, key: string): string {
 /** The single reader and writer of the app's records. docs/storage.md describes the format. */
 export class Database {
   private readonly collections = new Map<string, Collection<StoredRecord>>();
-  private readonly enqueueWrite = createTaskQueue();
+  private readonly enqueueTask = createTaskQueue();
   private readonly commits = createEmitter<readonly RecordWrite[]>();
 
   readonly subscribeToCommits = this.commits.subscribe;
@@ -71,10 +71,12 @@ export class Database {
     return this.store.listKeys(getKey(definition, idPrefix)).map((key) => getId(definition, key));
   }
 
-  /** Returns the stored JSON by ID, without parsing or caching it. */
-  async readEnvelopes(definition: AnyDefinition, ids: string[]): Promise<Map<string, string>> {
-    const values = await this.store.readValues(ids.map((id) => getKey(definition, id)));
-    return new Map([...values].map(([key, json]) => [getId(definition, key), json]));
+  /**
+   * Returns the stored JSON by ID, without parsing or caching it. It runs between commits, because
+   * a large value is read in several steps.
+   */
+  readEnvelopes(definition: AnyDefinition, ids: string[]): Promise<Map<string, string>> {
+    return this.enqueueTask(() => this.readValues(definition, ids));
   }
 
   /**
@@ -82,7 +84,7 @@ export class Database {
    * have finished, so the records that it reads are current. If the write fails, nothing changes.
    */
   commitBatch<Result>(buildBatch: (batch: WriteBatch) => Result): Promise<Result> {
-    return this.enqueueWrite(async () => {
+    return this.enqueueTask(async () => {
       const batch = new WriteBatch();
       const result = buildBatch(batch);
       if (batch.writes.length === 0) return result;
@@ -117,12 +119,17 @@ export class Database {
     return collection as Collection<Value>;
   }
 
+  private async readValues(definition: AnyDefinition, ids: string[]) {
+    const values = await this.store.readValues(ids.map((id) => getKey(definition, id)));
+    return new Map([...values].map(([key, json]) => [getId(definition, key), json]));
+  }
+
   private async loadEntries(definition: AnyDefinition, ids: string[]): Promise<void> {
     const collection = this.getWritableCollection(definition);
     const unloadedIds = ids.filter((id) => !collection.getEntry(id));
     if (unloadedIds.length === 0) return;
 
-    const values = await this.readEnvelopes(definition, unloadedIds);
+    const values = await this.readValues(definition, unloadedIds);
     const unreadable: UnreadableRecord[] = [];
     for (const [id, json] of values) {
       // An entry that appeared during the read is newer than the value that was read.
