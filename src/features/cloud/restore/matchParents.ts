@@ -16,6 +16,8 @@ export interface ParentMatches {
   addedIds: Set<string>;
   /** Those that stay deleted. */
   skippedIds: Set<string>;
+  /** The `deletedAt` of those that the backup has deleted. Their records' tombstones share it. */
+  parentDeletionTimes: Set<string>;
 }
 
 export function wasDeletedLater(
@@ -68,5 +70,10 @@ export function matchParents(
   for (const setList of backup.getCollection(SET_LISTS).getRecords()) {
     matchParent(SET_LISTS, setList);
   }
-  return { localIdsByBackupId, addedIds, skippedIds };
+  const tombstones = [
+    ...backup.getCollection(DOCUMENTS).getTombstones(),
+    ...backup.getCollection(SET_LISTS).getTombstones(),
+  ];
+  const parentDeletionTimes = new Set(tombstones.map(({ deletedAt }) => deletedAt));
+  return { localIdsByBackupId, addedIds, skippedIds, parentDeletionTimes };
 }

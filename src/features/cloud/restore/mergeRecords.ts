@@ -25,7 +25,7 @@ export interface MergeSummary {
 
 /** Returns whether it has deleted a local record. */
 function mergeTombstone(
-  { database, rules, localIdsByBackupId }: Merge,
+  { database, rules, parentDeletionTimes }: Merge,
   batch: WriteBatch,
   { id, deletedAt }: { id: string; deletedAt: string },
 ): boolean {
@@ -35,7 +35,7 @@ function mergeTombstone(
     entry?.status === 'record' &&
     deletedAt > entry.record.updatedAt &&
     // A parent that was deleted elsewhere stays here, and so does what was deleted with it.
-    rules.getParentIds(entry.record).every((parentId) => localIdsByBackupId.has(parentId));
+    !parentDeletionTimes.has(deletedAt);
   if (deletesRecord || !entry) batch.deleteRecord(rules.definition, id, deletedAt);
   return deletesRecord;
 }

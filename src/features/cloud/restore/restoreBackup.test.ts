@@ -166,6 +166,15 @@ describe('on a device that imported the same content by itself', () => {
     expect(phone.getRecords(TUNE_LISTS)[0]).toMatchObject({ tunes });
   });
 
+  it('follows the removal of a set item', async () => {
+    await phone.addDocument('Sonata');
+    await restoreTabletOnPhone();
+    await tablet.deleteRecord(SET_LIST_ITEMS, 'item');
+    await restoreTabletOnPhone();
+
+    expect(phone.getRecords(SET_LIST_ITEMS)).toEqual([]);
+  });
+
   it('matches webpages by address', async () => {
     const fields = { title: 'Recipe', type: 'web', url: 'https://example.com/' } as const;
     await tablet.putRecord(DOCUMENTS, createDocumentFields(fields));
@@ -237,6 +246,14 @@ describe('on a device that has restored before', () => {
     await deleteScore(tablet);
     expect(await restoreTabletOnPhone()).toMatchObject({ changedCount: 0 });
     expect([listTitles(phone), listInkColors(phone)]).toEqual([['Sonata'], [BLACK]]);
+  });
+
+  it('keeps the bookmarks of a document that was deleted and imported again', async () => {
+    await deleteScore(tablet);
+    await tablet.addDocument('Sonata');
+    await restoreTabletOnPhone();
+
+    expect(phone.getRecords(BOOKMARKS)).toHaveLength(1);
   });
 
   it('keeps a newer local deletion', async () => {
