@@ -1,5 +1,5 @@
 import { rm } from 'node:fs/promises';
-import { buildAssets as buildFaceTracker } from './assets/faceTracker';
+import { buildFaceTracker } from './assets/faceTracker';
 import { buildIcons } from './assets/icons';
 import { buildViewer } from './assets/viewer';
 import { buildWebpageAssets } from './assets/webpage';

@@ -5,7 +5,7 @@ import { build } from 'esbuild';
 const MODEL_DIRECTORY = 'node_modules/@mediapipe/face_mesh';
 
 /** Builds the browser's face worker, beside the model files that it loads by relative URL. */
-export async function buildAssets(outputDirectory: string): Promise<void> {
+export async function buildFaceTracker(outputDirectory: string): Promise<void> {
   const faceDirectory = path.join(outputDirectory, 'face');
   await cp(MODEL_DIRECTORY, faceDirectory, {
     recursive: true,
