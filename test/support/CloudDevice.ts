@@ -143,6 +143,10 @@ export class CloudDevice {
     return this.putRecord(ANNOTATIONS, { id, documentId, page, strokes, notes: [] });
   }
 
+  listInkColors(): string[] {
+    return this.getRecords(ANNOTATIONS).flatMap(({ strokes }) => strokes.map(({ color }) => color));
+  }
+
   transferDocument(kind: TransferRequest['kind'], document: FileDocument): Promise<void> {
     const { database, queue, libraryId } = this.session;
     const { cloudFileId, cloudLibraryId } =

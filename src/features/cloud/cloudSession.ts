@@ -4,6 +4,7 @@ import { RecordUploader } from './backup/RecordUploader';
 import { scheduleBackups } from './backup/scheduleBackups';
 import { CloudCatalog } from './CloudCatalog';
 import type { CloudDependencies } from './CloudDependencies';
+import { resumePendingRestore } from './restore/restoreBackup';
 import { scheduleRetries } from './scheduleRetries';
 import { TransferQueue } from './transfers/TransferQueue';
 
@@ -40,5 +41,9 @@ export async function startCloudSession(dependencies: CloudDependencies): Promis
     queue.stop();
     backups.abortBackup();
   }
-  return { ...dependencies, queue, backups, catalog, stop };
+  const session = { ...dependencies, queue, backups, catalog, stop };
+  resumePendingRestore(session).catch((error: unknown) => {
+    console.warn('Resuming the restore failed. The next launch tries again.', error);
+  });
+  return session;
 }

@@ -51,6 +51,8 @@ const backupSettingsSchema = recordSchema.extend({
       wasRefused: z.boolean(),
     })
     .nullable(),
+  /** Set while a restore writes its records, so that the next launch can finish it. */
+  pendingRestore: z.object({ backupId: z.string(), includesDeleted: z.boolean() }).optional(),
 });
 type BackupSettingsRecord = z.infer<typeof backupSettingsSchema>;
 export type BackupSettings = SettingsValues<BackupSettingsRecord>;

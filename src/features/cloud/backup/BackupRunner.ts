@@ -44,6 +44,11 @@ export class BackupRunner {
     return getSettings(this.dependencies.database, BACKUP_SETTINGS, this.dependencies.libraryId);
   }
 
+  updateSettings(changes: Partial<BackupSettings>): Promise<void> {
+    const { database, libraryId } = this.dependencies;
+    return updateSettings(database, BACKUP_SETTINGS, changes, libraryId);
+  }
+
   async setAutomatic(isAutomatic: boolean): Promise<void> {
     await this.updateSettings({ isAutomatic });
     await (isAutomatic ? this.runBackup() : this.cancelBackup());
@@ -93,10 +98,5 @@ export class BackupRunner {
         failure: { message: describeError(error), isRetryable, since, wasRefused },
       });
     }
-  }
-
-  private updateSettings(changes: Partial<BackupSettings>): Promise<void> {
-    const { database, libraryId } = this.dependencies;
-    return updateSettings(database, BACKUP_SETTINGS, changes, libraryId);
   }
 }

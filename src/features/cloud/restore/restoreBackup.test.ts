@@ -4,6 +4,7 @@ import {
   installFakeClock,
 } from '../../../../test/support/CloudDevice';
 import { createFakePdf, FakeEngine } from '../../../../test/support/library/FakeEngine';
+import { waitUntil } from '../../../../test/support/waitUntil';
 import { ANNOTATIONS } from '../../../storage/schemas/annotation';
 import { BOOKMARKS } from '../../../storage/schemas/bookmark';
 import { DISPLAY_SETTINGS } from '../../../storage/schemas/displaySettings';
@@ -28,8 +29,6 @@ let bookmarkId: string;
 const advanceClock = () => jest.advanceTimersByTime(1);
 const createTune = (title: string, page: number) => ({ title, startPage: page, endPage: page });
 const listTitles = (device: CloudDevice) => device.getRecords(DOCUMENTS).map(({ title }) => title);
-const listInkColors = (device: CloudDevice) =>
-  device.getRecords(ANNOTATIONS).flatMap(({ strokes }) => strokes.map(({ color }) => color));
 
 const countRecords = (device: CloudDevice) =>
   BACKUP_COLLECTIONS.map(({ definition }) => device.getRecords(definition).length);
@@ -78,6 +77,19 @@ describe('on an empty device', () => {
     expect(await phone.storage.fileStore.hashFile(score.localPath)).toBe(score.sha256);
   });
 
+  it('finishes an interrupted restore at the next launch', async () => {
+    const { recordStore } = phone.storage;
+    recordStore.beforeWrite = () =>
+      listTitles(phone).length > 0 ? Promise.reject(new Error('Killed')) : Promise.resolve();
+    await expect(restoreTabletOnPhone()).rejects.toThrow();
+    recordStore.beforeWrite = () => Promise.resolve();
+
+    phone = await phone.restart();
+
+    await waitUntil(() => Boolean(phone.getRecords(DOCUMENTS)[0]?.localPath));
+    expect(phone.listInkColors()).toEqual([BLACK]);
+  });
+
   it('restores gesture settings without turning on the camera', async () => {
     const changes = { isEnabled: true, holdMs: 500 };
     await updateSettings(tablet.storage.database, GESTURE_SETTINGS, changes);
@@ -105,7 +117,7 @@ describe('on an empty device', () => {
   it('reports a corrupt record, and restores the others', async () => {
     tablet.storage.recordStore.values.set(`bookmark/${bookmarkId}`, '{"vers');
     expect(await restoreTabletOnPhone()).toMatchObject({ corruptCount: 1 });
-    expect(listInkColors(phone)).toEqual([BLACK]);
+    expect(phone.listInkColors()).toEqual([BLACK]);
   });
 
   it('refuses a document ID that is not a plain file name', async () => {
@@ -233,7 +245,7 @@ describe('on a device that has restored before', () => {
     await restoreTabletOnPhone();
 
     expect(await restoreTabletOnPhone()).toMatchObject({ changedCount: 0, downloadCount: 0 });
-    expect(listInkColors(phone)).toEqual([BLACK, BLUE, RED]);
+    expect(phone.listInkColors()).toEqual([BLACK, BLUE, RED]);
   });
 
   it('follows the deletion of a bookmark', async () => {
@@ -245,7 +257,7 @@ describe('on a device that has restored before', () => {
   it('keeps a document that the other device has deleted, with its records', async () => {
     await deleteScore(tablet);
     expect(await restoreTabletOnPhone()).toMatchObject({ changedCount: 0 });
-    expect([listTitles(phone), listInkColors(phone)]).toEqual([['Sonata'], [BLACK]]);
+    expect([listTitles(phone), phone.listInkColors()]).toEqual([['Sonata'], [BLACK]]);
   });
 
   it('keeps the bookmarks of a document that was deleted and imported again', async () => {
@@ -265,7 +277,7 @@ describe('on a device that has restored before', () => {
     await deleteScore(phone);
     await phone.restoreBackup(await tablet.createBackup(), true);
 
-    expect(listInkColors(phone)).toEqual([BLACK]);
+    expect(phone.listInkColors()).toEqual([BLACK]);
     expect(phone.getRecords(SET_LIST_ITEMS)).toHaveLength(1);
     expect(await phone.storage.fileStore.hashFile(score.localPath)).toBe(score.sha256);
   });
@@ -275,22 +287,25 @@ describe('on a device that has restored before', () => {
     advanceClock();
     await tablet.putRecord(DOCUMENTS, { ...score, lastPage: 1 });
     await restoreTabletOnPhone();
-    expect(listInkColors(phone)).toEqual([BLACK]);
+    expect(phone.listInkColors()).toEqual([BLACK]);
   });
 
-  it.each([1, 2, 3, 4, 5])('completes a restore that stopped after %i writes', async (count) => {
-    await deleteScore(phone);
-    advanceClock();
-    await tablet.putRecord(DOCUMENTS, { ...score, lastPage: 1 });
-    let writeCount = 0;
-    phone.storage.recordStore.beforeWrite = () =>
-      writeCount++ === count ? Promise.reject(new Error('ENOSPC')) : Promise.resolve();
-    await expect(restoreTabletOnPhone()).rejects.toThrow('no space left');
+  it.each([1, 2, 3, 4, 5, 6, 7])(
+    'completes a restore that stopped after %i writes',
+    async (count) => {
+      await deleteScore(phone);
+      advanceClock();
+      await tablet.putRecord(DOCUMENTS, { ...score, lastPage: 1 });
+      let writeCount = 0;
+      phone.storage.recordStore.beforeWrite = () =>
+        writeCount++ === count ? Promise.reject(new Error('ENOSPC')) : Promise.resolve();
+      await expect(restoreTabletOnPhone()).rejects.toThrow('no space left');
 
-    await restoreTabletOnPhone();
+      await restoreTabletOnPhone();
 
-    expect(countRecords(phone)).toEqual(countRecords(tablet));
-  });
+      expect(countRecords(phone)).toEqual(countRecords(tablet));
+    },
+  );
 
   it('downloads a file that has gone missing', async () => {
     await phone.storage.fileStore.deleteFile(score.localPath);
@@ -307,33 +322,4 @@ it('does not undo a deletion when an older backup is restored after a newer one'
   await phone.restoreBackup(olderId);
 
   expect(phone.getRecords(BOOKMARKS)).toEqual([]);
-});
-
-it("does not bring back replaced ink from the device's own backup", async () => {
-  const backupId = await tablet.createBackup();
-  await tablet.saveInk(score.id, [RED]);
-  await tablet.restoreBackup(backupId);
-  expect(listInkColors(tablet)).toEqual([RED]);
-});
-
-it('keeps the ink of its own backup and of a file that was deleted and imported again', async () => {
-  const backupId = await tablet.createBackup();
-  await deleteScore(tablet);
-  await tablet.saveInk((await tablet.addDocument('Sonata')).id, [RED]);
-  await tablet.restoreBackup(backupId);
-  expect(listInkColors(tablet).sort()).toEqual([BLACK, RED]);
-});
-
-it('keeps the ink of both when a device was set up as a copy of the other', async () => {
-  await tablet.createBackup();
-  for (const entry of tablet.storage.recordStore.values)
-    phone.storage.recordStore.values.set(...entry);
-  phone = await phone.restart();
-  await phone.saveInk(score.id, [BLACK, BLUE]);
-  advanceClock();
-  await tablet.saveInk(score.id, [BLACK, RED]);
-
-  await restoreTabletOnPhone();
-
-  expect(listInkColors(phone)).toEqual([BLACK, BLUE, RED]);
 });

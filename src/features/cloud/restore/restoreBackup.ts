@@ -1,12 +1,16 @@
-import { CloudError } from '../../../core/CloudError';
+import { CloudError, isCloudError } from '../../../core/CloudError';
 import type { ProgressOptions } from '../../../ports/FileStore';
 import { hasLocalFile } from '../../../storage/documentFiles';
 import type { TransferRequest } from '../../../storage/schemas/cloud';
 import { compareByLastOpened } from '../../library/documentOrder';
+import type { BackupRunner } from '../backup/BackupRunner';
 import { createTransferRequest, listFileDocuments } from '../cloudCopies';
-import type { CloudSession } from '../cloudSession';
+import type { CloudDependencies } from '../CloudDependencies';
+import type { TransferQueue } from '../transfers/TransferQueue';
 import { downloadRecords } from './downloadRecords';
 import { mergeRecords, type MergeSummary } from './mergeRecords';
+
+type RestoreDependencies = CloudDependencies & { queue: TransferQueue; backups: BackupRunner };
 
 export interface RestoreSummary extends MergeSummary {
   corruptCount: number;
@@ -14,7 +18,7 @@ export interface RestoreSummary extends MergeSummary {
 }
 
 async function listRequiredDownloads(
-  { database, fileStore, libraryId }: CloudSession,
+  { database, fileStore, libraryId }: CloudDependencies,
   pinnedHashes: Set<string>,
 ): Promise<TransferRequest[]> {
   const requests: TransferRequest[] = [];
@@ -33,7 +37,7 @@ async function listRequiredDownloads(
  * library is usable at once and the downloads survive a restart.
  */
 export async function restoreBackup(
-  session: CloudSession,
+  session: RestoreDependencies,
   backupId: string,
   { includesDeleted, ...options }: ProgressOptions & { includesDeleted: boolean },
 ): Promise<RestoreSummary> {
@@ -43,8 +47,23 @@ export async function restoreBackup(
   if (options.signal?.aborted) throw new CloudError('cancelled');
 
   const isOwnBackup = manifest.deviceId === backups.getSettings().deviceId;
+  await backups.updateSettings({ pendingRestore: { backupId, includesDeleted } });
   const summary = await mergeRecords(database, backup, { isOwnBackup, includesDeleted });
   const downloads = await listRequiredDownloads(session, new Set(manifest.fileHashes));
   await queue.enqueueTransfers(downloads);
+  await backups.updateSettings({ pendingRestore: undefined });
   return { ...summary, corruptCount: backup.corruptCount, downloadCount: downloads.length };
+}
+
+/** A restore takes several transactions, so a crash can leave documents without their markings. */
+export async function resumePendingRestore(session: RestoreDependencies): Promise<void> {
+  const { pendingRestore } = session.backups.getSettings();
+  if (!pendingRestore) return;
+  const { backupId, includesDeleted } = pendingRestore;
+  try {
+    await restoreBackup(session, backupId, { includesDeleted });
+  } catch (error) {
+    if (!isCloudError(error, 'backupNotFound')) throw error;
+    await session.backups.updateSettings({ pendingRestore: undefined });
+  }
 }
