@@ -46,3 +46,11 @@ test('an arrow key selects the adjacent radio button', async ({ page }) => {
 
   await expect(page.getByRole('radio', { name: 'Scroll' })).toBeChecked();
 });
+
+test('the tabs precede the content in focus order', async ({ page }) => {
+  await openApp(page);
+
+  await page.keyboard.press('Tab');
+
+  await expect(page.getByRole('tab', { name: 'Library' })).toBeFocused();
+});
