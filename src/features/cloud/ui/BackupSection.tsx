@@ -46,7 +46,11 @@ export function BackupSection({ session }: { session: CloudSession }) {
   const dialogs = useDialogs();
   const settings = useSettings(BACKUP_SETTINGS, libraryId);
   const progress = useStore(backups.progress);
-  const hasBackups = useStore(catalog.state).backups.length > 0;
+  const contents = useStore(catalog.state);
+  const hasBackups = contents.backups.length > 0;
+  const isCatalogCurrent = contents.library && !contents.isRefreshing && contents.error === null;
+  const isBackupMissing =
+    isCatalogCurrent && !contents.backups.some(({ id }) => id === settings.lastBackup?.id);
   const isLibraryEmpty = useRecords(DOCUMENTS).length + useRecords(SET_LISTS).length === 0;
 
   function describeStatus(): string {
@@ -54,6 +58,7 @@ export function BackupSection({ session }: { session: CloudSession }) {
     if (isLibraryEmpty && hasBackups) return 'There is a backup that you can restore.';
     if (isLibraryEmpty) return 'There is nothing to back up yet.';
     if (!settings.lastBackup) return 'This device has not been backed up yet.';
+    if (isBackupMissing) return 'The last backup is no longer on the server.';
     return `Last backed up ${formatTimeAgo(settings.lastBackup.completedAt)}.`;
   }
 
