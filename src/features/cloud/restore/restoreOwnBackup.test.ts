@@ -45,7 +45,7 @@ it('keeps the ink of both when a device was set up as a copy of the other', asyn
   jest.advanceTimersByTime(1);
   await tablet.saveInk(scoreId, [BLACK, RED]);
 
-  await restoreTabletOnPhone();
+  await phone.restoreBackup(await tablet.createBackup());
 
   expect(phone.listInkColors()).toEqual([BLACK, BLUE, RED]);
 });
