@@ -20,13 +20,13 @@ import { ServerSection } from './ServerSection';
 /** Refreshes when the screen opens, the network changes, or a backup or the transfers finish. */
 function useCatalogRefresh({ catalog, queue, connectivity, libraryId }: CloudSession): void {
   const isOnline = useStore(connectivity);
-  const lastBackupId = useSettings(BACKUP_SETTINGS, libraryId).lastBackup?.id;
+  const lastBackupTime = useSettings(BACKUP_SETTINGS, libraryId).lastBackup?.completedAt;
   const isTransferring = useSyncExternalStore(queue.transfers.subscribe, () =>
     queue.listTransfers().some(({ status }) => status === 'running'),
   );
   useEffect(() => {
     void catalog.refreshContents();
-  }, [catalog, isOnline, lastBackupId, isTransferring]);
+  }, [catalog, isOnline, lastBackupTime, isTransferring]);
 }
 
 function ConnectedContent({ session }: { session: CloudSession }) {
