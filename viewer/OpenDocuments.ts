@@ -11,7 +11,7 @@ interface OpenDocument {
   summary: DocumentSummary;
 }
 
-/** Counts references, so that making a thumbnail cannot close a document that is being read. */
+/** Counts references, because a document may be opened again before an earlier close arrives. */
 export class OpenDocuments {
   private readonly entries = new Map<
     string,

@@ -79,6 +79,11 @@ body {
   position: absolute;
 }
 
+.pdf-view > canvas {
+  object-fit: cover;
+  object-position: left top;
+}
+
 .split-divider {
   left: 0;
   right: 0;

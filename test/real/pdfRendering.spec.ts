@@ -49,6 +49,16 @@ async function correlatePictures(firstPng: Buffer, secondPng: Buffer): Promise<n
   return covariance / (Math.hypot(...first) * Math.hypot(...second));
 }
 
+/** Runs in the viewer, where a page's canvas may have padding that CSS crops. */
+function encodeVisiblePart(canvas: HTMLCanvasElement): string {
+  const { width, height } = canvas.getBoundingClientRect();
+  const copy = document.createElement('canvas');
+  copy.width = Math.round(width * devicePixelRatio);
+  copy.height = Math.round(height * devicePixelRatio);
+  copy.getContext('2d')?.drawImage(canvas, 0, 0);
+  return copy.toDataURL();
+}
+
 async function enterPassword(page: Page, password: string | undefined): Promise<void> {
   if (!password) return;
   await page.getByLabel('Password', { exact: true }).fill(password);
@@ -66,9 +76,7 @@ for (const { title, filePath, pageCount } of listPdfs()) {
 
     for (const pageNumber of new Set([1, Math.ceil(pageCount / 2), pageCount])) {
       if (pageNumber > 1) await goToPage(page, pageNumber);
-      const dataUri = await getPageCanvas(page, pageNumber).evaluate((canvas: HTMLCanvasElement) =>
-        canvas.toDataURL(),
-      );
+      const dataUri = await getPageCanvas(page, pageNumber).evaluate(encodeVisiblePart);
       const actual = Buffer.from(dataUri.slice(dataUri.indexOf(',') + 1), 'base64');
       const expected = renderWithPoppler(
         filePath,

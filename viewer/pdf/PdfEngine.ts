@@ -116,6 +116,11 @@ export class PdfEngine implements DocumentEngine<PdfView> {
     return devicePixelRatio * this.scroller.zoom;
   }
 
+  private getContainerSize(scale: number): Size {
+    const { clientWidth, clientHeight } = this.context.container;
+    return { width: clientWidth * scale, height: clientHeight * scale };
+  }
+
   /** `getScrollY` is called after rendering, because the user may scroll in the meantime. */
   private async displayView(view: PdfView, getScrollY: () => number): Promise<void> {
     const scale = this.getRenderScale();
@@ -144,12 +149,8 @@ export class PdfEngine implements DocumentEngine<PdfView> {
   }
 
   private createRenderJob(view: PdfView): RenderJob<RenderedView> {
-    const { container, ink } = this.context;
-    const scale = this.getRenderScale();
-    const targetSize = {
-      width: container.clientWidth * scale,
-      height: container.clientHeight * scale,
-    };
+    const { ink } = this.context;
+    const targetSize = this.getContainerSize(this.getRenderScale());
     const pageIndexes =
       view.kind === 'page' ? [view.pageIndex] : [view.pageIndex, view.nextPageIndex];
     const inkRevisions = pageIndexes.map((pageIndex) =>
@@ -170,6 +171,7 @@ export class PdfEngine implements DocumentEngine<PdfView> {
     const rendered = new RenderedView(
       content,
       await measureView(content, targetSize, signal),
+      this.getContainerSize(devicePixelRatio),
       this.canvasPool,
     );
     await rendered.renderTiles(signal);

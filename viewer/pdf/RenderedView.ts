@@ -5,13 +5,14 @@ import {
   normalizeRect,
   type Point,
   type Rect,
+  type Size,
 } from '../../protocol/geometry';
 import type { PageTheme } from '../../protocol/viewer/views';
 import { createCanvasContext } from '../canvas';
 import type { InkDrawing } from '../ink/InkDrawing';
 import type { CanvasPool } from './CanvasPool';
 import type { ViewContent } from './measureView';
-import { limitRegionPixels, type PageRegion } from './pageRegion';
+import { limitRegionPixels, padRegion, type PageRegion } from './pageRegion';
 import type { Tile, ViewLayout } from './viewLayout';
 
 /** WebKit refuses a canvas over 16.7 megapixels, and several views are in memory at once. */
@@ -39,6 +40,7 @@ export class RenderedView {
   constructor(
     private readonly content: ViewContent,
     readonly layout: ViewLayout,
+    private readonly screenSize: Size,
     private readonly canvasPool: CanvasPool,
   ) {
     this.element.className = 'pdf-view';
@@ -113,8 +115,10 @@ export class RenderedView {
   private async addTile(tile: Tile, signal: AbortSignal) {
     const { view, file, ink } = this.content;
     const region = limitRegionPixels(tile.region, MAX_TILE_PIXEL_COUNT);
+    // The compositor reuses a canvas's memory only for a bitmap of the same size. CSS crops it.
+    const paddedRegion = padRegion(region, this.screenSize);
     const [bitmap, drawing] = await Promise.all([
-      file.renderRegion(region, view.theme, signal),
+      file.renderRegion(paddedRegion, view.theme, signal),
       ink.preparePageDrawing(view.documentId, region.pageIndex, region.pageSize),
     ]);
     const pageCanvas = this.canvasPool.acquireCanvas(bitmap);

@@ -1,5 +1,7 @@
 import { normalizeRect, UNIT_RECT, type Rect, type Size } from '../../protocol/geometry';
 
+const MIN_PADDED_FILL = 0.8;
+
 /** A part of a page at one scale. All values are whole device pixels. */
 export interface PageRegion {
   pageIndex: number;
@@ -35,6 +37,14 @@ export function limitRegionPixels(region: PageRegion, maxPixelCount: number): Pa
   const scale = Math.sqrt(maxPixelCount / (clip.width * clip.height));
   if (scale >= 1) return region;
   return createPageRegion(pageIndex, pageSize, normalizeRect(clip, pageSize), scale);
+}
+
+/** Extends a region that nearly fills `size` downwards or to the right, until it has that size. */
+export function padRegion(region: PageRegion, size: Size): PageRegion {
+  const [width, height] = [Math.round(size.width), Math.round(size.height)];
+  const fills = [region.clip.width / width, region.clip.height / height];
+  if (Math.max(...fills) !== 1 || Math.min(...fills) < MIN_PADDED_FILL) return region;
+  return { ...region, clip: { ...region.clip, width, height } };
 }
 
 /** Returns the whole page, scaled so that its longer side is `maxSizePx`. */

@@ -12,7 +12,12 @@ import { useLibrary } from './LibraryContext';
 const HEIGHT_TO_WIDTH_RATIO = 1.36;
 
 /** Returns `undefined` while loading, and an empty string for a document without a thumbnail. */
-function useThumbnailUri({ id, type, localPath, needsPassword }: DocumentRecord): string | undefined {
+function useThumbnailUri({
+  id,
+  type,
+  localPath,
+  needsPassword,
+}: DocumentRecord): string | undefined {
   const { thumbnails } = useLibrary();
   const [loaded, setLoaded] = useState<{ id: string; uri: string } | null>(null);
   const uri = loaded?.id === id ? loaded.uri : thumbnails.getLoadedThumbnail(id);
@@ -23,7 +28,9 @@ function useThumbnailUri({ id, type, localPath, needsPassword }: DocumentRecord)
     const controller = new AbortController();
     void thumbnails
       .loadThumbnail({ id, type, localPath, needsPassword }, controller.signal)
-      .catch((error: unknown) => console.warn(`Loading the thumbnail of document ${id} failed`, error))
+      .catch((error: unknown) =>
+        console.warn(`Loading the thumbnail of document ${id} failed`, error),
+      )
       .then((loadedUri) => {
         if (!controller.signal.aborted) setLoaded({ id, uri: loadedUri ?? '' });
       });
