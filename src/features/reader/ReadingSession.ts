@@ -1,13 +1,12 @@
-import { createTaskQueue } from '../../../protocol/taskQueue';
-import { hasViewerErrorCode } from '../../../protocol/viewer/ViewerError';
 import type { Direction, TurnStep, ViewOffset } from '../../../protocol/viewer/views';
-import { createEmitter, type Unsubscribe } from '../../core/emitter';
+import { createEmitter } from '../../core/emitter';
 import { createStore, type Store } from '../../core/store';
 import type { TurnOutcome } from '../../core/TurnOutcome';
 import type { ViewerClient } from '../../core/ViewerClient';
 import type { Database } from '../../storage/Database';
 import type { ReadingPosition } from '../../storage/schemas/readingPosition';
 import type { DocumentPool } from './DocumentPool';
+import { OperationQueue, rethrowTermination } from './OperationQueue';
 import { ProgressRecorder } from './ProgressRecorder';
 import type { ReadingItem, ReadingPlan } from './readingItem';
 import { createWebContent, isAtLastPdfView, type ReadingState } from './readingState';
@@ -28,17 +27,8 @@ interface SessionDependencies {
   onSaveError: (error: unknown) => void;
 }
 
-/** A page that kills the viewer each time must not be loaded in an endless loop. */
-const MAX_OPERATION_ATTEMPTS = 2;
-
 /** A damaged page becomes a card, so that the pages after it stay reachable. */
 const PAGE_FAILURE = { kind: 'failure', failure: 'pageUnreadable' } as const;
-
-/** Turns any failure into `null`, except a killed viewer, which `runOperation` recovers from. */
-function rethrowTermination(error: unknown): null {
-  if (hasViewerErrorCode(error, 'terminated')) throw error;
-  return null;
-}
 
 function getTargetPosition(target: ItemTarget): ReadingPosition | null {
   return typeof target === 'string' ? null : target;
@@ -54,12 +44,10 @@ export class ReadingSession {
   private readonly turns = createEmitter<TurnOutcome>();
   readonly subscribeToTurns = this.turns.subscribe;
 
-  private readonly enqueueTask = createTaskQueue();
   private readonly viewer: ViewerClient;
   private readonly sequence: ViewSequence;
   private readonly progress: ProgressRecorder;
-  private readonly unsubscribeFromRestarts: Unsubscribe;
-  private hasViewerRestarted = false;
+  private readonly operations: OperationQueue;
   private isClosed = false;
 
   constructor(
@@ -80,19 +68,22 @@ export class ReadingSession {
     documents.closeStaleDocuments();
     this.progress = new ProgressRecorder(database, plan.setListId, onSaveError);
     this.sequence = new ViewSequence(plan.items, database, documents, getEnvironment);
-    this.unsubscribeFromRestarts = viewer.subscribeToRestarts(() => {
-      this.hasViewerRestarted = true;
-      void this.runOperation(() => Promise.resolve());
+    this.operations = new OperationQueue(viewer, {
+      restoreViewer: () => this.enterCurrentPosition(),
+      onRecoveryFailure: () => {
+        const content = { kind: 'failure', failure: 'unreadable' } as const;
+        this.state.setState({ ...this.state.getState(), content, cursor: null });
+      },
     });
   }
 
   /** Shows the current position with the current settings; at first, the start of the plan. */
   refreshView(): Promise<void> {
-    return this.runOperation(() => this.enterCurrentPosition());
+    return this.operations.runOperation(() => this.enterCurrentPosition());
   }
 
   goToItem(itemIndex: number, target: ItemTarget): Promise<void> {
-    return this.runOperation(() => this.enterItem(itemIndex, target));
+    return this.operations.runOperation(() => this.enterItem(itemIndex, target));
   }
 
   goToPosition(position: ReadingPosition): Promise<void> {
@@ -100,7 +91,7 @@ export class ReadingSession {
   }
 
   turnPage(direction: Direction): Promise<void> {
-    return this.runOperation(async () => {
+    return this.operations.runOperation(async () => {
       const { scrollStepPct } = this.dependencies.getEnvironment();
       const didMove =
         (await this.turnContent({ direction, scrollStepPct })) ||
@@ -128,7 +119,7 @@ export class ReadingSession {
     if (this.isOnLastItem() && isAtLastPdfView(this.state.getState()))
       this.progress.markSetFinished();
     this.isClosed = true;
-    this.unsubscribeFromRestarts();
+    this.operations.close();
     this.viewer.postCommand('hideView', {});
     this.documents.forgetPasswords();
   }
@@ -141,31 +132,6 @@ export class ReadingSession {
     const item = this.plan.items[itemIndex];
     if (!item) throw new RangeError(`No item at itemIndex ${itemIndex}`);
     return item;
-  }
-
-  /** If the viewer is killed during an operation, restores the position and repeats it. */
-  private runOperation(operation: () => Promise<void>): Promise<void> {
-    const attemptOperation = async () => {
-      if (this.isClosed) return;
-      if (this.hasViewerRestarted) {
-        this.hasViewerRestarted = false;
-        await this.enterCurrentPosition();
-      }
-      await operation();
-    };
-    return this.enqueueTask(async () => {
-      for (let attempt = 0; attempt < MAX_OPERATION_ATTEMPTS; attempt++) {
-        try {
-          await attemptOperation();
-          return;
-        } catch (error) {
-          if (!hasViewerErrorCode(error, 'terminated')) throw error;
-        }
-      }
-      this.hasViewerRestarted = false;
-      const content = { kind: 'failure', failure: 'unreadable' } as const;
-      this.state.setState({ ...this.state.getState(), content, cursor: null });
-    });
   }
 
   /** Lets the webpage or the viewer take the turn. Resolves to `false` at the edge. */
