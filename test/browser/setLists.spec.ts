@@ -63,6 +63,21 @@ test('tunes of 1, 2 and 1 pages play in three gestures, and Back retraces them',
   await expectGestureTurns(page, 'leftWink', [3, 2, 6]);
 });
 
+test('a pedal turns from the moment that a set shows its first page', async ({ page }) => {
+  await createSetOfTunes(page);
+  await page.evaluate(() => {
+    new MutationObserver((_changes, observer) => {
+      if (!document.body.textContent.includes('Page 6 of 6')) return;
+      observer.disconnect();
+      window.dispatchEvent(new KeyboardEvent('keydown', { key: 'ArrowRight' }));
+    }).observe(document.body, { childList: true, subtree: true });
+  });
+
+  await getButton(page, 'Play set').click();
+
+  await expectPage(page, 2, 6);
+});
+
 test('an interrupted set resumes at its page after a restart', async ({ page }) => {
   await createSetOfTunes(page);
   await getButton(page, 'Play set').click();

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useEffectEvent } from 'react';
+import { useCallback, useEffect, useEffectEvent, useLayoutEffect } from 'react';
 import { Linking } from 'react-native';
 import type { PageInput, ViewerEvent } from '../../../../protocol/viewer/messages';
 import { getKeyDirection } from '../../../core/pedalKeys';
@@ -74,7 +74,8 @@ export function useReaderInput(
         break;
     }
   });
-  useEffect(() => viewer.subscribeToEvents((event) => handleViewerEvent(event)), [viewer]);
+  // A passive effect runs after the first paint, and would miss a pedal press that comes before it.
+  useLayoutEffect(() => viewer.subscribeToEvents((event) => handleViewerEvent(event)), [viewer]);
 
   useEffect(() => {
     const sendLock = () => viewer.postCommand('setLocked', { isLocked });
