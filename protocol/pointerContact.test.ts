@@ -10,6 +10,7 @@ test.each([
   ['a swipe to the right', { deltaX: 100 }, { kind: 'swipe', direction: 'back' }],
   ['a diagonal drag', { deltaX: 100, deltaY: 100 }, null],
   ['a resting hand', { screenFraction: 0.9, durationMs: 2000 }, null],
+  ['a resting hand that slides', { deltaX: -100, durationMs: 5000 }, null],
 ])('classifies %s', (_name, contact, expected) => {
   expect(classifyContact({ ...CENTER_TAP, ...contact })).toEqual(expected);
 });

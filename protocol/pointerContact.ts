@@ -4,7 +4,8 @@ import type { Direction } from './viewer/views';
 const TURN_ZONE_FRACTION = 0.3;
 const MAX_TAP_MOVEMENT_PX = 12;
 /** A longer contact is a resting hand or a grip, not a command. */
-const MAX_CONTACT_MS = 1000;
+const MAX_TAP_MS = 1000;
+const MAX_SWIPE_MS = 3000;
 const MIN_SWIPE_DISTANCE_PX = 48;
 
 /** One pointer, from its press to its release. */
@@ -25,10 +26,11 @@ export function classifyContact({
   durationMs,
   screenFraction,
 }: PointerContact): ContactGesture | null {
+  if (durationMs > MAX_SWIPE_MS) return null;
   if (Math.abs(deltaX) >= Math.max(MIN_SWIPE_DISTANCE_PX, 1.5 * Math.abs(deltaY))) {
     return { kind: 'swipe', direction: deltaX < 0 ? 'forward' : 'back' };
   }
-  if (Math.hypot(deltaX, deltaY) > MAX_TAP_MOVEMENT_PX || durationMs > MAX_CONTACT_MS) return null;
+  if (Math.hypot(deltaX, deltaY) > MAX_TAP_MOVEMENT_PX || durationMs > MAX_TAP_MS) return null;
   if (screenFraction < TURN_ZONE_FRACTION) return { kind: 'sideTap', direction: 'back' };
   if (screenFraction > 1 - TURN_ZONE_FRACTION) return { kind: 'sideTap', direction: 'forward' };
   return { kind: 'centerTap' };
