@@ -11,9 +11,13 @@ export class LandmarkWorker {
   private worker: Worker | null = null;
 
   /** Follows one face through consecutive frames. Takes ownership of `frame`. */
-  findLandmarks(frame: CameraFrame, timestamp: number): Promise<FaceLandmarks | null> {
+  findLandmarks(
+    frame: CameraFrame,
+    timestamp: number,
+    { isIdle } = { isIdle: false },
+  ): Promise<FaceLandmarks | null> {
     return this.requests.addRequest((requestId) => {
-      const message: WorkerMessage = { type: 'findLandmarks', requestId, timestamp, frame };
+      const message: WorkerMessage = { type: 'findLandmarks', requestId, timestamp, isIdle, frame };
       this.worker ??= this.startWorker();
       this.worker.postMessage(message, [frame]);
     }) as Promise<FaceLandmarks | null>;

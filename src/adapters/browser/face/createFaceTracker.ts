@@ -41,7 +41,7 @@ function startCapture(
       frame.close();
       return;
     }
-    const landmarks = await worker.findLandmarks(frame, timestamp);
+    const landmarks = await worker.findLandmarks(frame, timestamp, { isIdle: scheduler.isIdle });
     isBusy = false;
     if (!controller.signal.aborted)
       onSample({ timestamp, face: landmarks && measureLandmarks(landmarks) });

@@ -1,7 +1,7 @@
 import { brightenFace } from './brightenFace';
 import { DimLightFilter } from './DimLightFilter';
 import { measureEyeBrightnessBalance } from './eyeBrightness';
-import type { RunModel } from './faceModel';
+import type { FaceModel } from './FaceModel';
 import type { Picture } from './FrameDecoder';
 import { locateFace, type DetectedFace } from './locateFace';
 import { RegionReader } from './RegionReader';
@@ -15,7 +15,7 @@ export class CropTracker {
   private crop: { region: Region; dimLightFilter: DimLightFilter } | null = null;
   private isMirrored = true;
 
-  constructor(private readonly models: { plain: RunModel; mirrored: RunModel }) {}
+  constructor(private readonly models: { plain: FaceModel; mirrored: FaceModel }) {}
 
   async trackFace(picture: Picture, faceRegion: Region): Promise<DetectedFace[]> {
     // The crop stays still while it can, so that consecutive crops can be averaged.
@@ -29,8 +29,8 @@ export class CropTracker {
     // The model reads the two sides of a face differently. With every second crop mirrored, that
     // bias cancels when consecutive readings are averaged.
     const isMirrored = (this.isMirrored = !this.isMirrored);
-    const runModel = isMirrored ? this.models.mirrored : this.models.plain;
-    const faces = await runModel(new ImageData(brightenFace(pixels), CROP_SIZE_PX));
+    const model = isMirrored ? this.models.mirrored : this.models.plain;
+    const faces = await model.findFaces(new ImageData(brightenFace(pixels), CROP_SIZE_PX));
 
     return faces.map((modelPoints) => {
       const points = isMirrored

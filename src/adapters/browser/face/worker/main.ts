@@ -2,7 +2,7 @@ import { createTaskQueue } from '../../../../../protocol/taskQueue';
 import type { FaceLandmarks } from '../../../common/face/landmarkMapping';
 import { CropTracker } from './CropTracker';
 import { FaceFollower } from './FaceFollower';
-import { startModel } from './faceModel';
+import { FaceModel } from './FaceModel';
 import { FrameDecoder, type Picture } from './FrameDecoder';
 import { loadFaceMesh } from './loadFaceMesh';
 import { locateFace, type DetectedFace } from './locateFace';
@@ -17,9 +17,9 @@ const SCAN_SIZE_PX = 384;
 async function loadModels() {
   const FaceMesh = loadFaceMesh();
   return {
-    plain: await startModel(new FaceMesh(), { refineLandmarks: true }),
-    mirrored: await startModel(new FaceMesh(), { refineLandmarks: true, selfieMode: true }),
-    scanning: await startModel(new FaceMesh(), { maxNumFaces: 4 }),
+    plain: await FaceModel.load(new FaceMesh(), { refineLandmarks: true }),
+    mirrored: await FaceModel.load(new FaceMesh(), { refineLandmarks: true, selfieMode: true }),
+    scanning: await FaceModel.load(new FaceMesh(), { maxNumFaces: 4 }),
   };
 }
 
@@ -36,12 +36,15 @@ async function startStream(): Promise<FindLandmarks> {
   const follower = new FaceFollower<Picture, DetectedFace>(
     (picture, region) => cropTracker.trackFace(picture, region),
     async (picture, region) => {
-      const faces = await models.scanning(await scanReader.readRegion(picture, region));
+      const faces = await models.scanning.findFaces(await scanReader.readRegion(picture, region));
       return faces.map((points) => locateFace(points, region, picture));
     },
   );
-  return async ({ frame, timestamp }) =>
-    (await follower.findFace(await decoder.decodeFrame(frame), timestamp))?.landmarks ?? null;
+  return async ({ frame, timestamp, isIdle }) => {
+    if (isIdle) for (const model of Object.values(models)) model.releaseMemory();
+    const face = await follower.findFace(await decoder.decodeFrame(frame), timestamp);
+    return face?.landmarks ?? null;
+  };
 }
 
 async function answerRequest(request: LandmarkRequest): Promise<LandmarkReply> {

@@ -5,6 +5,8 @@ export interface LandmarkRequest {
   type: 'findLandmarks';
   requestId: number;
   timestamp: number;
+  /** No gesture is under way, so a short delay does no harm. */
+  isIdle: boolean;
   /** Transferred to the worker, which closes it. */
   frame: CameraFrame;
 }
