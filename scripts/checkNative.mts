@@ -6,6 +6,8 @@ import packageJson from '../package.json' with { type: 'json' };
 import { PHONE_PLATFORMS, runReactNativeCli } from './reactNativeCli';
 
 const CODEGEN_DIRECTORY = 'build/codegen';
+const ANDROID_CODEGEN_DIRECTORY = `${CODEGEN_DIRECTORY}/android`;
+const IOS_CODEGEN_DIRECTORY = `${CODEGEN_DIRECTORY}/build/generated/ios`;
 const ANDROID_SOURCE_DIRECTORY = 'android/app/src/main/java';
 const IOS_SOURCE_DIRECTORY = 'ios/HandsFreePageTurner';
 
@@ -61,7 +63,7 @@ function findSpecMismatches(
 }
 
 function findAndroidMismatches(moduleName: string): string[] {
-  const spec = readSource(CODEGEN_DIRECTORY, `Native${moduleName}Spec.java`);
+  const spec = readSource(ANDROID_CODEGEN_DIRECTORY, `Native${moduleName}Spec.java`);
   return findSpecMismatches(
     ANDROID_SOURCE_DIRECTORY,
     `${moduleName}Module.kt`,
@@ -71,7 +73,7 @@ function findAndroidMismatches(moduleName: string): string[] {
 }
 
 function findIosMismatches(moduleName: string): string[] {
-  const header = readSource(CODEGEN_DIRECTORY, `${packageJson.codegenConfig.name}.h`);
+  const header = readSource(IOS_CODEGEN_DIRECTORY, `${packageJson.codegenConfig.name}.h`);
   const declarations = header.slice(header.indexOf(`@protocol Native${moduleName}Spec`));
   const [protocol = '', baseClass = ''] = declarations.split('@end');
   const signatures = protocol.match(/- \([^;]+/g) ?? [];
