@@ -19,7 +19,11 @@ import { ReaderContent } from './ReaderContent';
 import { TopBar } from './TopBar';
 import { UnlockButton } from './UnlockButton';
 import { useBarVisibility } from './useBarVisibility';
+import { useHasElapsed } from './useHasElapsed';
 import { useReaderInput } from './useReaderInput';
+
+/** Mounting the controls must not delay a first page that is preloaded, or quick to render. */
+const FIRST_VIEW_TIMEOUT_MS = 150;
 
 interface ReaderOverlayProps {
   session: ReadingSession;
@@ -53,6 +57,8 @@ export function ReaderOverlay({
   });
   const editOrder = useOrderEditor(session, () => onRecordingChange(true));
   useForcedDarkScheme(cursor?.view.theme === 'dark');
+  const isFirstViewLate = useHasElapsed(FIRST_VIEW_TIMEOUT_MS);
+  if (content.kind === 'loading' && !isFirstViewLate) return null;
 
   function changeLock(shouldLock: boolean): void {
     setIsLocked(shouldLock);

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { describeError } from '../../../core/errors';
 import type { ReaderParams } from '../../../runtime/routes';
 import { useRuntime } from '../../../runtime/RuntimeContext';
@@ -11,9 +11,6 @@ import { planDocument, planSetList, type ReadingPlan } from '../readingItem';
 import { ReadingSession } from '../ReadingSession';
 import type { ReadingEnvironment } from '../viewSteps';
 import { askForPassword } from './askForPassword';
-
-/** A page that is preloaded, or quick to render, is on the screen by then. */
-const FIRST_VIEW_TIMEOUT_MS = 150;
 
 export function planReading(database: Database, params: ReaderParams): ReadingPlan | null {
   return 'setListId' in params
@@ -35,10 +32,7 @@ async function startSession(
   await session.refreshView();
 }
 
-/**
- * Runs a session for `plan`, and keeps its view in line with the settings and the environment.
- * Returns `null` until the first view or a timeout, so that mounting controls does not delay it.
- */
+/** Runs a session for `plan`, and keeps its view in line with the settings and the environment. */
 export function useReadingSession(
   plan: ReadingPlan,
   documents: DocumentPool,
@@ -48,9 +42,7 @@ export function useReadingSession(
   const dialogs = useDialogs();
   const [session, setSession] = useState<ReadingSession | null>(null);
   const getEnvironment = useEffectEvent(() => environment);
-  const sessionRef = useRef<ReadingSession>(null);
-
-  useEffect(() => void sessionRef.current?.refreshView(), [environment]);
+  const refreshView = useEffectEvent(() => void session?.refreshView());
 
   useEffect(() => {
     let hasReportedSaveError = false;
@@ -70,19 +62,17 @@ export function useReadingSession(
       if (writes.some(({ definition }) => definition === DISPLAY_SETTINGS))
         void newSession.refreshView();
     });
-    const timer = setTimeout(() => setSession(newSession), FIRST_VIEW_TIMEOUT_MS);
-    const unsubscribeFromState = newSession.state.subscribe(() => setSession(newSession));
-    sessionRef.current = newSession;
+    setSession(newSession);
     dialogs.isUninterruptible.setState(true);
     void startSession(newSession, database, dialogs);
     return () => {
-      clearTimeout(timer);
-      unsubscribeFromState();
       unsubscribeFromCommits();
       newSession.close();
       dialogs.isUninterruptible.setState(false);
     };
   }, [plan, database, viewer, documents, dialogs]);
+
+  useEffect(() => refreshView(), [environment]);
 
   return session;
 }
