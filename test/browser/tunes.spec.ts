@@ -66,3 +66,18 @@ test('the index preview lets the user choose another column', async ({ page }) =
     'SolarPage 10',
   ]);
 });
+
+test('one scroll reaches search results far below the screen', async ({ page }) => {
+  await pickIndex(
+    page,
+    Array.from({ length: 80 }, (_, index) => `Reel no ${index + 1};1-1`),
+  );
+  await pressDialogButton(page, 'Import 80 tunes');
+  await getButton(page, 'Back').click();
+  await searchLibrary(page, 'reel');
+
+  await getDocumentButton(page, 'Reel no 1').hover();
+  await page.mouse.wheel(0, 2400);
+
+  await expect(getDocumentButton(page, 'Reel no 40')).toBeInViewport();
+});

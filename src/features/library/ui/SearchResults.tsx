@@ -1,5 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../../core/formatting';
 import { useRecords } from '../../../runtime/useRecords';
 import { BOOKMARKS } from '../../../storage/schemas/bookmark';
@@ -11,7 +11,7 @@ import { SectionHeader } from '../../../ui/SectionHeader';
 import { SPACING, useColors, useScreenPadding } from '../../../ui/theme';
 import { EntryRow } from './EntryRow';
 import { useLibrary } from './LibraryContext';
-import { useResultListProps } from './useResultListProps';
+import { ResultList } from './ResultList';
 
 /** A single letter matches most of a library. */
 const MAX_RESULT_COUNT = 200;
@@ -25,7 +25,6 @@ export function SearchResults({
 }) {
   const colors = useColors();
   const paddingHorizontal = useScreenPadding();
-  const listProps = useResultListProps(query);
   // The search reads these from the database. Subscribing repeats it when they change.
   useRecords(DOCUMENTS);
   useRecords(TUNE_LISTS);
@@ -49,8 +48,8 @@ export function SearchResults({
     );
   }
   return (
-    <FlatList
-      {...listProps}
+    <ResultList
+      query={query}
       data={entries}
       ListHeaderComponent={<SectionHeader title={title} />}
       contentContainerStyle={{ paddingHorizontal, paddingVertical: SPACING.sm }}

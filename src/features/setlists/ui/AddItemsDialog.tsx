@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, useSyncExternalStore } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../../core/formatting';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { selectSetListItems, SET_LIST_ITEMS } from '../../../storage/schemas/setList';
@@ -15,7 +15,7 @@ import { SearchField } from '../../../ui/SearchField';
 import { SPACING } from '../../../ui/theme';
 import { describeEntry, joinDetails, type LibraryEntry } from '../../library/libraryEntries';
 import { useLibrary } from '../../library/ui/LibraryContext';
-import { useResultListProps } from '../../library/ui/useResultListProps';
+import { ResultList } from '../../library/ui/ResultList';
 import { useLoadTunes } from '../../tunes/ui/useLoadTunes';
 import { addItem, createItemContent, hasSameContent } from '../setListItems';
 
@@ -26,7 +26,6 @@ export function AddItemsDialog({ setListId, onClose }: { setListId: string; onCl
   const dialogs = useDialogs();
   const isLoadingTunes = useLoadTunes();
   const [query, setQuery] = useState('');
-  const listProps = useResultListProps(query);
   const { subscribe, getRecords } = database.getCollection(SET_LIST_ITEMS);
   const items = selectSetListItems(useSyncExternalStore(subscribe, getRecords), setListId);
 
@@ -67,8 +66,8 @@ export function AddItemsDialog({ setListId, onClose }: { setListId: string; onCl
       <View style={styles.content}>
         <SearchField placeholder="Search documents and tunes" query={query} onChange={setQuery} />
       </View>
-      <FlatList
-        {...listProps}
+      <ResultList
+        query={query}
         data={search.findEntries(['document', 'tune'], query)}
         renderItem={renderEntry}
         ListEmptyComponent={
