@@ -71,7 +71,8 @@ function canCopyAsRgba(frame: VideoFrame & { rotation?: number; flip?: boolean }
  * converts a video to a bitmap on the main thread, and caches a copy of its last 1,000 frames.
  */
 export async function captureFrame(video: HTMLVideoElement): Promise<CameraFrame> {
-  const frame = 'VideoFrame' in window ? new VideoFrame(video) : null;
+  const reportsRotation = 'VideoFrame' in window && 'rotation' in VideoFrame.prototype;
+  const frame = reportsRotation ? new VideoFrame(video) : null;
   if (frame && canCopyAsRgba(frame)) return frame;
   frame?.close();
   return createImageBitmap(video);
