@@ -86,6 +86,12 @@ export class DocumentPool {
     }
   }
 
+  /** Call after a failed read: the file may have been removed or replaced since it was opened. */
+  markStale(documentId: string): void {
+    const entry = this.entries.get(documentId);
+    if (entry) entry.isStale = true;
+  }
+
   /** Call only while no document is displayed. */
   closeStaleDocuments(): void {
     for (const [documentId, { isStale }] of this.entries) {

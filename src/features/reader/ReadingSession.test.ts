@@ -162,6 +162,18 @@ describe('a document', () => {
     });
   });
 
+  test('whose file vanishes while it is open is diagnosed by the next session', async () => {
+    const session = await startSession(planDocument(database, VANISHED_FILE_ID));
+    viewer.damagedNames.add(VANISHED_FILE_ID).add(`${VANISHED_FILE_ID}:2`);
+    await turnForward(session, 1);
+    session.close();
+    const nextSession = await startSession(planDocument(database, VANISHED_FILE_ID));
+    expect(nextSession.state.getState().content).toEqual({
+      kind: 'failure',
+      failure: 'notOnDevice',
+    });
+  });
+
   test('whose file has vanished is no longer recorded as being on the device', async () => {
     viewer.damagedNames.add(VANISHED_FILE_ID);
     await startSession(planDocument(database, VANISHED_FILE_ID));

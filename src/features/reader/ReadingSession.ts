@@ -222,8 +222,8 @@ export class ReadingSession {
     if (this.isClosed) return;
     const item = this.getItem(state.itemIndex);
     this.state.setState({ ...state, item });
-    if (state.position && state.content.kind !== 'failure')
-      this.progress.savePosition(item, state.position);
+    if (state.content.kind === 'failure') this.documents.markStale(item.documentId);
+    else if (state.position) this.progress.savePosition(item, state.position);
     if (state.content.kind !== 'view') this.viewer.postCommand('hideView', {});
     this.prepareNearbyViews();
     this.openNearbyDocuments();

@@ -20,7 +20,12 @@ export function useDocumentPool(
   const [documents] = useState(() => new DocumentPool(database, viewer, services.fileStore));
 
   useEffect(() => {
-    if (isReaderOpen || isImporting) return;
+    if (isReaderOpen) return;
+    if (isImporting) {
+      // An import needs the engine, and replaces the file of a document that is damaged.
+      documents.closeOtherDocuments([]);
+      return;
+    }
     const controller = new AbortController();
     const request = { database, viewer, documents, environment, setListId };
     const timer = setTimeout(
