@@ -59,10 +59,11 @@ export function watchVideoFrames(
   });
 }
 
-/** `copyTo` ignores the orientation, and Safari ignores the requested format. */
+/** `copyTo` ignores the orientation. Safari does not convert, and Chromium garbles RGBX sources. */
 function canCopyAsRgba(frame: VideoFrame & { rotation?: number; flip?: boolean }): boolean {
   const { format, rotation, flip, visibleRect } = frame;
-  if (format === null || visibleRect === null || rotation !== 0 || flip) return false;
+  const isYuv = format === 'I420' || format === 'NV12';
+  if (!isYuv || visibleRect === null || rotation !== 0 || flip) return false;
   return frame.allocationSize({ format: 'RGBA' }) === visibleRect.width * visibleRect.height * 4;
 }
 

@@ -25,9 +25,12 @@ const MOUTH_SQUEEZE_TRUST: Ramp = [-0.3, 0];
 const MOUTH_EYE_TRUST: Ramp = [0.35, 0.55];
 
 /** A return to the middle from a one-sided rest, such as a violinist's, is not a gesture. */
+const MAX_LEVEL_PER_OFFSET = 1.5;
+
 function getSidedLevel(value: number, rest: number, noise = 0): number {
   const side = Math.sign(value - rest);
-  return side * clampNumber(Math.min(side * (value - rest), 1.5 * side * value) - noise, 0, 1);
+  const level = Math.min(side * (value - rest), MAX_LEVEL_PER_OFFSET * side * value);
+  return side * clampNumber(level - noise, 0, 1);
 }
 
 function getMeanEyeOpening(observation: Observation): number {
