@@ -26,3 +26,8 @@ export function getChromiumLaunchOptions(extraArgs: string[] = []): LaunchOption
     args: ['--enable-unsafe-swiftshader', '--disable-quic', ...extraArgs],
   };
 }
+
+/** Chromium's arguments for a camera that plays an MJPEG file in a loop. */
+export function getFakeCameraArgs(clipPath: string): string[] {
+  return ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${clipPath}`];
+}

@@ -1,5 +1,5 @@
 import { chromium, type Browser, type Page } from '@playwright/test';
-import { getChromiumLaunchOptions } from '../../scripts/chromium';
+import { getChromiumLaunchOptions, getFakeCameraArgs } from '../../scripts/chromium';
 
 declare global {
   interface Window {
@@ -9,12 +9,7 @@ declare global {
 
 /** Launches a Chromium whose camera plays an MJPEG file in a loop. */
 export function launchWithCamera(clipPath: string): Promise<Browser> {
-  return chromium.launch(
-    getChromiumLaunchOptions([
-      '--use-fake-device-for-media-stream',
-      `--use-file-for-fake-video-capture=${clipPath}`,
-    ]),
-  );
+  return chromium.launch(getChromiumLaunchOptions(getFakeCameraArgs(clipPath)));
 }
 
 /** Collects the tracks that the app opens in `window.cameraTracks`. Call before loading it. */
